@@ -2,6 +2,7 @@ CREATE TABLE menus (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   owner_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   name text NOT NULL,
+  -- One PDF, or photos in display order.
   media_keys text[] NOT NULL,
   updated_at timestamptz(3) NOT NULL DEFAULT now()
 );
@@ -29,3 +30,64 @@ CREATE TABLE cards (
 CREATE INDEX ON cards (owner_id);
 CREATE INDEX ON cards (profile_id) WHERE profile_id IS NOT NULL;
 CREATE INDEX ON cards (menu_id) WHERE menu_id IS NOT NULL;
+
+-- Weekly periods, in IST, during which a card opens another destination.
+CREATE TABLE card_time_windows (
+  card_id uuid NOT NULL REFERENCES cards,
+  position smallint NOT NULL,
+  -- The weekdays on which the window starts; 0 is Sunday.
+  days smallint[] NOT NULL,
+  start_minute smallint NOT NULL,
+  -- Exclusive. A value at or below start_minute is on the next day.
+  end_minute smallint NOT NULL,
+  dest_type text NOT NULL,
+  dest_value text NOT NULL,
+  profile_id uuid REFERENCES profiles,
+  menu_id uuid REFERENCES menus,
+  PRIMARY KEY (card_id, position)
+);
+CREATE INDEX ON card_time_windows (profile_id) WHERE profile_id IS NOT NULL;
+CREATE INDEX ON card_time_windows (menu_id) WHERE menu_id IS NOT NULL;
+
+-- Each card's default destination and those of its time windows.
+CREATE VIEW card_destinations AS
+SELECT id AS card_id, owner_id, name AS card_name, state AS card_state,
+  suspension_reason IS NOT NULL AS is_suspended, profile_id, menu_id
+FROM cards
+UNION ALL
+SELECT cards.id, cards.owner_id, cards.name, cards.state,
+  cards.suspension_reason IS NOT NULL, time_window.profile_id,
+  time_window.menu_id
+FROM card_time_windows AS time_window
+JOIN cards ON cards.id = time_window.card_id;
+
+CREATE TABLE card_history (
+  id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
+  card_id uuid NOT NULL REFERENCES cards,
+  owner_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  changed_at timestamptz(3) NOT NULL,
+  -- The destination and time windows after the change. A snapshot, so that it
+  -- does not block the deletion of a profile or menu.
+  routing jsonb NOT NULL
+);
+CREATE INDEX ON card_history (card_id, id);
+CREATE INDEX ON card_history (owner_id);
+
+-- Labels the taps that an owner keeps after releasing a card.
+CREATE TABLE released_cards (
+  owner_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  card_id uuid NOT NULL REFERENCES cards,
+  name text NOT NULL,
+  kind text NOT NULL,
+  PRIMARY KEY (owner_id, card_id)
+);
+
+-- An outbox: a row is deleted when the SMS that covers it has been sent.
+CREATE TABLE upi_change_alerts (
+  id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
+  owner_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  card_id uuid NOT NULL,
+  upi_id text NOT NULL,
+  created_at timestamptz(3) NOT NULL
+);
+CREATE INDEX ON upi_change_alerts (owner_id);
