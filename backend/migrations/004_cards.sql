@@ -36,7 +36,7 @@ CREATE TABLE card_time_windows (
   card_id uuid NOT NULL REFERENCES cards,
   position smallint NOT NULL,
   -- The weekdays on which the window starts; 0 is Sunday.
-  days smallint[] NOT NULL,
+  weekdays smallint[] NOT NULL,
   start_minute smallint NOT NULL,
   -- Exclusive. A value at or below start_minute is on the next day.
   end_minute smallint NOT NULL,
