@@ -23,9 +23,17 @@ function parsePrintedCode(text: string): string | null {
   return CARD_CODE_PATTERN.test(code) ? code : null
 }
 
+function decodePathSegment(segment: string): string {
+  try {
+    return decodeURIComponent(segment)
+  } catch {
+    return segment
+  }
+}
+
 function parseCardPath(pathname: string): CardLink | null {
   const [, prefix = "", segment = ""] = CARD_PATH_PATTERN.exec(pathname) ?? []
-  const code = parsePrintedCode(segment)
+  const code = parsePrintedCode(decodePathSegment(segment))
   if (!code) return null
   return { code, source: prefix.toLowerCase() === "n" ? "nfc" : "qr" }
 }
