@@ -1,0 +1,52 @@
+import { randomInt } from "node:crypto"
+import anyAscii from "any-ascii"
+
+import { SLUG_MAX_LENGTH, SLUG_MIN_LENGTH } from "../rules/profile-limits.ts"
+
+// Devanagari, Bengali and Gujarati; then Tamil, Telugu and Kannada.
+const NORTHERN_CONSONANTS = "क-हক-হક-હ"
+const SOUTHERN_CONSONANTS = "க-ஹక-హಕ-ಹ"
+const ANUSVARAS = "\u0902|\u0982|\u0a82|\u0c02|\u0c82"
+
+// any-ascii maps one character at a time, so it omits the "a" that follows a
+// consonant with no vowel sign. Northern languages drop it at a word's end.
+const INHERENT_VOWEL_PATTERN = new RegExp(
+  `[${NORTHERN_CONSONANTS}](?=\\p{L}|${ANUSVARAS})|[${SOUTHERN_CONSONANTS}](?!\\p{M}(?<!${ANUSVARAS}))`,
+  "gu",
+)
+const NUMBERED_CANDIDATE_COUNT = 8
+
+/** Spells Indic text as signboards do: "शर्मा चाय" gives "sharma chay". */
+function romanizeText(text: string): string {
+  return anyAscii(
+    text
+      .replace(INHERENT_VOWEL_PATTERN, "$&a")
+      .replace(/[चচચచಚ]/g, "ch")
+      .replace(/[शषশষશષஷశషಶಷ]/g, "sh"),
+  )
+}
+
+function appendSuffix(slug: string, suffix: string): string {
+  const prefix = slug.slice(0, SLUG_MAX_LENGTH - suffix.length)
+  return prefix.replace(/-$/, "") + suffix
+}
+
+/** Lists valid slugs for `text`, best first. The last one is random. */
+export function listSlugCandidates(text: string): string[] {
+  const words = romanizeText(text.replace(/['’\p{So}]/gu, ""))
+    .toLowerCase()
+    .match(/[a-z\d]+/g)
+  const joinedWords = words?.join("-") ?? "my"
+  const slug =
+    joinedWords.length < SLUG_MIN_LENGTH
+      ? `${joinedWords}-profile`
+      : joinedWords
+
+  const numberedSuffixes = Array.from(
+    { length: NUMBERED_CANDIDATE_COUNT },
+    (_, index) => `-${index + 2}`,
+  )
+  return ["", ...numberedSuffixes, `-${randomInt(100_000, 1_000_000)}`].map(
+    (suffix) => appendSuffix(slug, suffix),
+  )
+}

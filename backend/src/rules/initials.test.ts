@@ -1,0 +1,15 @@
+import { describe, expect, it } from "vitest"
+
+import { getInitials } from "./initials.ts"
+
+describe("getInitials", () => {
+  it.each([
+    ["chai katta cafe", "CK"],
+    ["Rao & Sons", "RS"],
+    ["प्रिया देशमुख", "प्रि"],
+    ["முருகன் கடை", "மு"],
+    ["☕", ""],
+  ])("abbreviates %s to %j", (name, expectedInitials) => {
+    expect(getInitials(name)).toBe(expectedInitials)
+  })
+})

@@ -1,0 +1,17 @@
+export const MAX_PROFILE_COUNT = 50
+export const PROFILE_MAX_PHOTO_COUNT = 10
+export const PROFILE_MAX_LINK_COUNT = 12
+export const SLUG_MIN_LENGTH = 3
+export const SLUG_MAX_LENGTH = 30
+/** Current and replaced slugs of one account. */
+export const MAX_RESERVED_SLUG_COUNT = 500
+
+export const PROFILE_MAX_LENGTHS = {
+  name: 80,
+  title: 80,
+  businessName: 80,
+  about: 600,
+  address: 300,
+  openingHours: 300,
+  linkLabel: 60,
+}
