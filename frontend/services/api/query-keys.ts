@@ -1,0 +1,31 @@
+/** A resource's keys share its first element, so they invalidate together. */
+export const queryKeys = {
+  authProviders: ["auth-providers"],
+  cards: ["cards"],
+  cardDetail: (cardId: string, ...parts: unknown[]) => [
+    "cards",
+    cardId,
+    ...parts,
+  ],
+  cardHistory: (cardId: string) => ["cards", cardId, "history"],
+  menus: ["menus"],
+  allInsights: ["insights"],
+  insights: (range: number) => ["insights", range],
+  profiles: ["profiles"],
+  profileDetail: (profileId: string, ...parts: unknown[]) => [
+    "profiles",
+    profileId,
+    ...parts,
+  ],
+  slugAvailability: (slug: string) => ["profiles", "slugs", slug],
+  contacts: ["contacts"],
+  enquiries: ["enquiries"],
+  enquiryList: (filter: unknown) => ["enquiries", "list", filter],
+  enquiry: (enquiryId: string) => ["enquiries", "detail", enquiryId],
+  unreadEnquiryCount: ["enquiries", "unread-count"],
+  notifications: ["notifications"],
+  orders: ["orders"],
+  membership: ["membership"],
+  supportRequests: ["support"],
+  supportRequest: (requestId: string) => ["support", requestId],
+} as const
