@@ -31,6 +31,8 @@ import type {
 
 /** Every native capability that the app uses. The entry point supplies them. */
 export type Adapters = {
+  /** The address of the server, without a trailing slash. */
+  apiUrl: string
   appState: AppStateAdapter
   backgroundTask: BackgroundTaskAdapter
   biometrics: BiometricsAdapter

@@ -1,0 +1,85 @@
+import { Platform } from "react-native"
+import NfcManager, {
+  NfcAdapter as ReaderFlag,
+  NfcError,
+  NfcTech,
+} from "react-native-nfc-manager"
+import { createTagConnection } from "./nfc-tag-connection"
+import type { NfcAdapter, NfcSessionFailure } from "./types/nfc"
+
+/** Android would wait for a tag indefinitely. */
+const TAG_TIMEOUT_MS = 30_000
+
+const READER_MODE_FLAGS =
+  ReaderFlag.FLAG_READER_NFC_A |
+  ReaderFlag.FLAG_READER_NFC_B |
+  ReaderFlag.FLAG_READER_NFC_F |
+  ReaderFlag.FLAG_READER_NFC_V
+
+/** Android errors carry only the name of the Java exception. */
+const ANDROID_TAG_LOST_PATTERN = /TagLostException|IOException|out of date/
+
+export function createNfcAdapter(): NfcAdapter {
+  // The library allows one session, and takes 1 s to release it on Android.
+  let previousRelease = Promise.resolve()
+
+  return {
+    hasSystemSheet: Platform.OS === "ios",
+
+    async getAvailability() {
+      if (!(await NfcManager.isSupported())) return "unsupported"
+      return (await NfcManager.isEnabled()) ? "enabled" : "disabled"
+    },
+
+    async openSettings() {
+      await NfcManager.goToNfcSetting()
+    },
+
+    async runSession({ promptMessage, signal }, operation) {
+      try {
+        await previousRelease
+        await NfcManager.start()
+        const technology = await waitForTag(promptMessage, signal)
+        const value = await operation(createTagConnection(technology))
+        return { ok: true, value }
+      } catch (error) {
+        return { ok: false, error: toSessionFailure(error) }
+      } finally {
+        previousRelease = NfcManager.cancelTechnologyRequest()
+      }
+    },
+  }
+}
+
+/** Only the wait can be aborted: an interrupted write would corrupt the tag. */
+function waitForTag(promptMessage: string, signal: AbortSignal) {
+  if (signal.aborted) throw new NfcError.UserCancel()
+
+  const technologies =
+    Platform.OS === "android"
+      ? [NfcTech.Ndef, NfcTech.NdefFormatable]
+      : [NfcTech.Ndef]
+  let timer: ReturnType<typeof setTimeout>
+
+  return new Promise<NfcTech | null>((resolve, reject) => {
+    timer = setTimeout(() => reject(new NfcError.Timeout()), TAG_TIMEOUT_MS)
+    signal.addEventListener("abort", () => reject(new NfcError.UserCancel()))
+    NfcManager.requestTechnology(technologies, {
+      alertMessage: promptMessage,
+      // Unlike intent dispatch, reader mode does not pause the activity.
+      isReaderModeEnabled: true,
+      readerModeFlags: READER_MODE_FLAGS,
+    }).then(resolve, reject)
+  }).finally(() => clearTimeout(timer))
+}
+
+function toSessionFailure(error: unknown): NfcSessionFailure {
+  if (error instanceof NfcError.UserCancel) return "cancelled"
+  if (error instanceof NfcError.Timeout) return "timeout"
+
+  const isTagLost =
+    error instanceof NfcError.TagConnectionLost ||
+    error instanceof NfcError.TagNotConnected ||
+    ANDROID_TAG_LOST_PATTERN.test(String(error))
+  return isTagLost ? "tag_lost" : "failed"
+}

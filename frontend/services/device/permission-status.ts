@@ -1,0 +1,9 @@
+import type { PermissionStatus } from "./types/permission"
+
+export function toPermissionStatus(response: {
+  granted: boolean
+  canAskAgain: boolean
+}): PermissionStatus {
+  if (response.granted) return "granted"
+  return response.canAskAgain ? "requestable" : "blocked"
+}
