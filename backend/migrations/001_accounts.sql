@@ -4,7 +4,7 @@ CREATE TABLE users (
   auth_subject text NOT NULL,
   display_name text NOT NULL,
   email text NOT NULL,
-  phone text UNIQUE,
+  phone text,
   phone_verified_at timestamptz(3),
   app_lock boolean NOT NULL DEFAULT false,
   notif_prefs jsonb NOT NULL DEFAULT '{
@@ -20,6 +20,8 @@ CREATE TABLE users (
   UNIQUE (auth_issuer, auth_subject),
   CHECK ((phone IS NULL) = (phone_verified_at IS NULL))
 );
+
+CREATE INDEX ON users (phone);
 
 CREATE TABLE sessions (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -38,7 +40,7 @@ CREATE TABLE phone_verifications (
 CREATE TABLE idempotency_keys (
   owner_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   key text NOT NULL,
-  operation_id text NOT NULL,
+  request_line text NOT NULL,
   response_body jsonb,
   created_at timestamptz(3) NOT NULL,
   PRIMARY KEY (owner_id, key)

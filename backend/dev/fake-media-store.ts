@@ -1,0 +1,5 @@
+import type { MediaStore } from "../src/gateways/media-store.ts"
+
+export function createFakeMediaStore(): MediaStore {
+  return {}
+}

@@ -1,0 +1,28 @@
+import pg from "pg"
+
+// SQLSTATE classes: connection exception, insufficient resources and operator
+// intervention.
+const UNAVAILABLE_SQLSTATE_PATTERN = /^(08|53|57)/
+// pg reports its own connection failures as plain errors without a code.
+const UNAVAILABLE_MESSAGE_PATTERN =
+  /^Connection terminated|timeout exceeded when trying to connect|is not queryable|^Query read timeout/
+const SOCKET_ERROR_CODES = ["ECONNREFUSED", "ECONNRESET", "EPIPE", "ETIMEDOUT"]
+
+export function isDatabaseUnavailable(error: unknown): boolean {
+  if (error instanceof pg.DatabaseError) {
+    return (
+      error.severity === "FATAL" ||
+      UNAVAILABLE_SQLSTATE_PATTERN.test(error.code ?? "")
+    )
+  }
+  return (
+    error instanceof Error &&
+    (UNAVAILABLE_MESSAGE_PATTERN.test(error.message) ||
+      ("code" in error && SOCKET_ERROR_CODES.includes(String(error.code))))
+  )
+}
+
+/** True for SQLSTATE class 22: a value that its column's type cannot hold. */
+export function isDataException(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && /^22/.test(error.code ?? "")
+}

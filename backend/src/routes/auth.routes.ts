@@ -1,0 +1,106 @@
+import {
+  createSession,
+  listAuthProviders,
+  relayAuthCallback,
+  renewSession,
+  revokeAllSessions,
+  revokeSession,
+} from "../controllers/auth.controller.ts"
+import {
+  startPhoneVerification,
+  verifyPhone,
+} from "../controllers/phone-verification.controller.ts"
+import { defineRoute } from "../lib/route.ts"
+import { userSchema } from "../schemas/account.schemas.ts"
+import {
+  authCallbackQuerySchema,
+  authProviderSchema,
+  phoneStartResultSchema,
+  phoneStartSchema,
+  phoneVerifySchema,
+  sessionRequestSchema,
+  sessionSchema,
+  tokenSchema,
+} from "../schemas/auth.schemas.ts"
+import { createListSchema } from "../schemas/common.schemas.ts"
+
+export const authRoutes = [
+  defineRoute({
+    method: "get",
+    path: "/auth/providers",
+    operationId: "listAuthProviders",
+    summary: "List the OpenID Connect providers",
+    access: "public",
+    response: createListSchema(authProviderSchema),
+    errorStatuses: [502],
+    handler: listAuthProviders,
+  }),
+  defineRoute({
+    method: "get",
+    path: "/auth/callback",
+    operationId: "relayAuthCallback",
+    summary: "Relay a provider's redirect to the app",
+    access: "public",
+    query: authCallbackQuerySchema,
+    status: 302,
+    handler: relayAuthCallback,
+  }),
+  defineRoute({
+    method: "post",
+    path: "/auth/session",
+    operationId: "createSession",
+    summary: "Exchange an authorization code for a session token",
+    access: "public",
+    body: sessionRequestSchema,
+    response: sessionSchema,
+    errorStatuses: [401, 502],
+    handler: createSession,
+  }),
+  defineRoute({
+    method: "post",
+    path: "/auth/session/renew",
+    operationId: "renewSession",
+    summary: "Get a token with a later expiry",
+    access: "account",
+    response: tokenSchema,
+    handler: renewSession,
+  }),
+  defineRoute({
+    method: "delete",
+    path: "/auth/session",
+    operationId: "revokeSession",
+    summary: "Sign out on this device",
+    access: "account",
+    handler: revokeSession,
+  }),
+  defineRoute({
+    method: "delete",
+    path: "/auth/sessions",
+    operationId: "revokeAllSessions",
+    summary: "Sign out on every device",
+    access: "account",
+    handler: revokeAllSessions,
+  }),
+  defineRoute({
+    method: "post",
+    path: "/auth/phone/start",
+    operationId: "startPhoneVerification",
+    summary: "Send a verification code by SMS",
+    access: "account",
+    body: phoneStartSchema,
+    response: phoneStartResultSchema,
+    errorStatuses: [409, 429, 502],
+    handler: startPhoneVerification,
+  }),
+  defineRoute({
+    method: "post",
+    path: "/auth/phone/verify",
+    operationId: "verifyPhone",
+    summary: "Verify the phone number with the code sent to it",
+    access: "account",
+    body: phoneVerifySchema,
+    response: userSchema,
+    errorStatuses: [409, 429],
+    handler: verifyPhone,
+  }),
+]

@@ -1,0 +1,14 @@
+import { Router } from "express"
+import type { Dependencies } from "../dependencies.ts"
+import { createEnquiryPageRouter } from "./enquiry-pages.routes.ts"
+import { createMenuPageRouter } from "./menu-pages.routes.ts"
+import { createProfilePageRouter } from "./profile-pages.routes.ts"
+
+/** The customer-facing HTML pages, other than card links. */
+export function createPageRouter(dependencies: Dependencies): Router {
+  return Router().use(
+    createProfilePageRouter(dependencies),
+    createEnquiryPageRouter(dependencies),
+    createMenuPageRouter(dependencies),
+  )
+}
