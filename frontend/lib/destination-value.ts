@@ -1,0 +1,33 @@
+import type { Destination } from "@rules/destination"
+import { normalizeInstagramHandle } from "@rules/instagram"
+import { formatPhoneNumber } from "@rules/phone-number"
+import { parseUpiLink } from "@rules/upi"
+import { normalizeWhatsAppNumber } from "@rules/whatsapp"
+
+function decodeForDisplay(url: string): string {
+  try {
+    return decodeURI(url)
+  } catch {
+    return url
+  }
+}
+
+/** Converts a stored link to the short form that an owner would type. */
+export function formatDestinationValue({
+  destType,
+  destValue,
+}: Destination): string {
+  if (destType === "upi") {
+    const payee = parseUpiLink(destValue)
+    return payee.ok ? payee.value.upiId : destValue
+  }
+  if (destType === "instagram") {
+    const handle = normalizeInstagramHandle(destValue)
+    return handle.ok ? `@${handle.value}` : destValue
+  }
+  if (destType === "whatsapp") {
+    const phone = normalizeWhatsAppNumber(destValue)
+    return phone.ok ? formatPhoneNumber(phone.value) : destValue
+  }
+  return decodeForDisplay(destValue).replace(/^https:\/\/(www\.)?|\/$/g, "")
+}
