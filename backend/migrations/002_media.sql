@@ -1,10 +1,12 @@
 CREATE TABLE media (
   key text PRIMARY KEY,
   owner_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
-  content_type text NOT NULL,
+  -- The stored bytes of a PDF, or of all sizes of an image.
   byte_count integer NOT NULL,
+  -- Of the large size; null for a PDF.
   width integer,
   height integer,
-  created_at timestamptz(3) NOT NULL DEFAULT now()
+  -- When the file was uploaded or last attached to a record.
+  used_at timestamptz(3) NOT NULL
 );
 CREATE INDEX ON media (owner_id);

@@ -20,10 +20,25 @@ CREATE TABLE profiles (
   updated_at timestamptz(3) NOT NULL DEFAULT now()
 );
 CREATE INDEX ON profiles (owner_id);
+CREATE INDEX ON profiles (brochure_key) WHERE brochure_key IS NOT NULL;
 
--- Every slug that a profile has had. Shared QR images contain the old ones.
+-- Every slug that a profile has had. Shared QR images contain the old ones, so
+-- a slug stays with its owner even after the profile is deleted.
 CREATE TABLE profile_slugs (
   slug text PRIMARY KEY,
-  profile_id uuid NOT NULL REFERENCES profiles ON DELETE CASCADE
+  owner_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  -- Deferred, because a new profile reserves its slug before it is inserted.
+  profile_id uuid REFERENCES profiles ON DELETE SET NULL
+    DEFERRABLE INITIALLY DEFERRED
 );
+CREATE INDEX ON profile_slugs (owner_id);
 CREATE INDEX ON profile_slugs (profile_id);
+
+-- The profiles that customers can open.
+CREATE VIEW visible_profiles AS
+SELECT profiles.*
+FROM profiles
+JOIN users ON users.id = profiles.owner_id
+WHERE profiles.published
+  AND profiles.suspension_reason IS NULL
+  AND users.deletion_requested_at IS NULL;
