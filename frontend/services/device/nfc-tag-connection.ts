@@ -57,9 +57,9 @@ async function readRecords(): Promise<NdefRecord[]> {
 }
 
 function toNdefRecord({ tnf, type, payload }: LibraryRecord): NdefRecord {
-  const typeBytes =
-    typeof type === "string" ? [...new TextEncoder().encode(type)] : type
-  return { tnf, type: typeBytes, payload }
+  const typeName =
+    typeof type === "string" ? type : String.fromCharCode(...type)
+  return { tnf, type: typeName, payload }
 }
 
 function encodeRecords(records: NdefRecord[]): number[] {

@@ -1,7 +1,11 @@
 export type NfcAvailability = "unsupported" | "disabled" | "enabled"
 
-/** An NDEF record, with its type name format and its fields as bytes. */
-export type NdefRecord = { tnf: number; type: number[]; payload: number[] }
+export type NdefRecord = {
+  /** The type name format, which says how to interpret `type`. */
+  tnf: 0 | 1 | 2 | 3 | 4 | 5 | 6 | 7
+  type: string
+  payload: number[]
+}
 
 export type TagAccess = "writable" | "read_only" | "unformatted" | "unsupported"
 
