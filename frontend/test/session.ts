@@ -7,6 +7,7 @@ const DAY_SECONDS = 24 * 60 * 60
 export function buildUser(overrides: Partial<User> = {}): User {
   return {
     id: "user-1",
+    authSubject: "asha",
     displayName: "Asha Kulkarni",
     email: "asha@example.in",
     phone: "+919876543210",
