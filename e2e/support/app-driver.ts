@@ -1,0 +1,3 @@
+export function createAppDriver(page, previewUrl, t) {
+  return { open: (path = "/") => page.goto(previewUrl + path), t }
+}
