@@ -5,7 +5,7 @@ export const DEFAULT_SMS_TEXTS = {
   unread_enquiry:
     "You have {count} unread customer enquiry(s) on TapSetu. Open the app to reply.",
   upi_changed:
-    "TapSetu: {cardCount} of your cards now pay UPI ID {upiId}. If you did not make this change, open the app and restore it now.",
+    "TapSetu: UPI ID {upiId} was set on {cardCount} of your cards. If you did not do this, open the app and restore it from the card history.",
 }
 
 export type SmsTemplate = keyof typeof DEFAULT_SMS_TEXTS

@@ -1,5 +1,7 @@
 import { Router } from "express"
 import type { Dependencies } from "../dependencies.ts"
+import { createErrorHandler } from "../middleware/error-handler.ts"
+import { sendErrorPage } from "../pages/error-page.tsx"
 import { createEnquiryPageRouter } from "./enquiry-pages.routes.ts"
 import { createMenuPageRouter } from "./menu-pages.routes.ts"
 import { createProfilePageRouter } from "./profile-pages.routes.ts"
@@ -10,5 +12,6 @@ export function createPageRouter(dependencies: Dependencies): Router {
     createProfilePageRouter(dependencies),
     createEnquiryPageRouter(dependencies),
     createMenuPageRouter(dependencies),
+    createErrorHandler(dependencies.logger, sendErrorPage),
   )
 }
