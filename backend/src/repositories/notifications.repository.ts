@@ -1,6 +1,7 @@
-import type { Queryable } from "../lib/database.ts"
+import { getOnlyRow, type Queryable } from "../lib/database.ts"
 import { PREFERENCE_KEY_BY_NOTIFICATION_TYPE } from "../rules/notification-types.ts"
 import type { NotificationContent } from "../schemas/notification-content.schemas.ts"
+import type { Notification } from "../schemas/notifications.schemas.ts"
 
 export type NewNotification = NotificationContent & {
   ownerId: string
@@ -53,4 +54,97 @@ export async function createNotifications(
      ON CONFLICT (owner_id, deduplication_key) DO NOTHING`,
     [JSON.stringify(rows), now],
   )
+}
+
+const NOTIFICATION_COLUMNS = `id, sequence, type, data,
+  subject_id AS "subjectId", read_at AS "readAt", created_at AS "createdAt"`
+
+/** Lists notifications newest first. */
+export async function listNotifications(
+  database: Queryable,
+  ownerId: string,
+  { beforeSequence, limit }: { beforeSequence?: number; limit: number },
+): Promise<Notification[]> {
+  const { rows } = await database.query<Notification>(
+    `SELECT ${NOTIFICATION_COLUMNS} FROM notifications
+     WHERE owner_id = $1 AND ($2::integer IS NULL OR sequence < $2)
+     ORDER BY sequence DESC LIMIT $3`,
+    [ownerId, beforeSequence, limit],
+  )
+  return rows
+}
+
+/** Every notification up to the returned sequence number has committed. */
+export async function getLastSequence(
+  database: Queryable,
+  ownerId: string,
+): Promise<number> {
+  const { rows } = await database.query<{ lastSequence: number }>(
+    `SELECT last_sequence AS "lastSequence" FROM notification_counters
+     WHERE owner_id = $1`,
+    [ownerId],
+  )
+  return rows[0]?.lastSequence ?? 0
+}
+
+/** Lists unread notifications in a sequence range, oldest first. */
+export async function listUnreadNotifications(
+  database: Queryable,
+  ownerId: string,
+  range: { afterSequence: number; throughSequence: number },
+): Promise<Notification[]> {
+  const { rows } = await database.query<Notification>(
+    `SELECT ${NOTIFICATION_COLUMNS} FROM notifications
+     WHERE owner_id = $1 AND read_at IS NULL
+       AND sequence > $2 AND sequence <= $3
+     ORDER BY sequence`,
+    [ownerId, range.afterSequence, range.throughSequence],
+  )
+  return rows
+}
+
+export async function countUnreadNotifications(
+  database: Queryable,
+  ownerId: string,
+): Promise<number> {
+  const result = await database.query<{ count: number }>(
+    "SELECT count(*) FROM notifications WHERE owner_id = $1 AND read_at IS NULL",
+    [ownerId],
+  )
+  return getOnlyRow(result).count
+}
+
+export async function markNotificationsRead(
+  database: Queryable,
+  ownerId: string,
+  throughSequence: number,
+  now: Date,
+): Promise<void> {
+  await database.query(
+    `UPDATE notifications SET read_at = $3
+     WHERE owner_id = $1 AND read_at IS NULL AND sequence <= $2`,
+    [ownerId, throughSequence, now],
+  )
+}
+
+export async function markSubjectNotificationsRead(
+  database: Queryable,
+  ownerId: string,
+  subjectId: string,
+  now: Date,
+): Promise<void> {
+  await database.query(
+    `UPDATE notifications SET read_at = $3
+     WHERE owner_id = $1 AND read_at IS NULL AND subject_id = $2`,
+    [ownerId, subjectId, now],
+  )
+}
+
+export async function deleteNotificationsBefore(
+  database: Queryable,
+  cutoff: Date,
+): Promise<void> {
+  await database.query("DELETE FROM notifications WHERE created_at < $1", [
+    cutoff,
+  ])
 }

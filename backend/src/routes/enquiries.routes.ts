@@ -1,3 +1,84 @@
-import type { Route } from "../lib/route.ts"
+import {
+  getEnquiry,
+  getEnquiryPage,
+  getEnquirySummary,
+  readEnquiry,
+  replyToEnquiry,
+  updateEnquiry,
+} from "../controllers/enquiries.controller.ts"
+import { defineRoute } from "../lib/route.ts"
+import { createListSchema, idParamsSchema } from "../schemas/common.schemas.ts"
+import {
+  enquiryListQuerySchema,
+  enquiryReplySchema,
+  enquirySchema,
+  enquirySummarySchema,
+  enquiryUpdateSchema,
+} from "../schemas/enquiries.schemas.ts"
 
-export const enquiryRoutes: Route[] = []
+export const enquiryRoutes = [
+  defineRoute({
+    method: "get",
+    path: "/enquiries",
+    operationId: "listEnquiries",
+    summary: "List enquiries, newest first",
+    access: "owner",
+    query: enquiryListQuerySchema,
+    response: createListSchema(enquirySchema),
+    handler: getEnquiryPage,
+  }),
+  defineRoute({
+    method: "get",
+    path: "/enquiries/summary",
+    operationId: "getEnquirySummary",
+    summary: "Count unread and new enquiries",
+    access: "owner",
+    response: enquirySummarySchema,
+    handler: getEnquirySummary,
+  }),
+  defineRoute({
+    method: "get",
+    path: "/enquiries/{id}",
+    operationId: "getEnquiry",
+    summary: "Get an enquiry with its replies",
+    access: "owner",
+    params: idParamsSchema,
+    response: enquirySchema,
+    handler: getEnquiry,
+  }),
+  defineRoute({
+    method: "patch",
+    path: "/enquiries/{id}",
+    operationId: "updateEnquiry",
+    summary: "Close or reopen an enquiry",
+    access: "owner",
+    params: idParamsSchema,
+    body: enquiryUpdateSchema,
+    response: enquirySchema,
+    handler: updateEnquiry,
+  }),
+  defineRoute({
+    method: "post",
+    path: "/enquiries/{id}/read",
+    operationId: "readEnquiry",
+    summary: "Mark an enquiry and its notification as read",
+    access: "owner",
+    params: idParamsSchema,
+    response: enquirySchema,
+    handler: readEnquiry,
+  }),
+  defineRoute({
+    method: "post",
+    path: "/enquiries/{id}/replies",
+    operationId: "replyToEnquiry",
+    summary: "Add a reply to the customer's private page",
+    access: "owner",
+    isIdempotent: true,
+    params: idParamsSchema,
+    body: enquiryReplySchema,
+    response: enquirySchema,
+    status: 201,
+    errorStatuses: [409],
+    handler: replyToEnquiry,
+  }),
+]
