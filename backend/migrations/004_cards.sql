@@ -88,6 +88,8 @@ CREATE TABLE upi_change_alerts (
   owner_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   card_id uuid NOT NULL,
   upi_id text NOT NULL,
-  created_at timestamptz(3) NOT NULL
+  created_at timestamptz(3) NOT NULL,
+  -- Set after a failed attempt to send.
+  retry_at timestamptz(3)
 );
 CREATE INDEX ON upi_change_alerts (owner_id);

@@ -1,3 +1,90 @@
-import type { Route } from "../lib/route.ts"
+import {
+  activateCard,
+  checkCardCode,
+  releaseCard,
+} from "../controllers/card-activation.controller.ts"
+import {
+  getCardHistory,
+  getCards,
+  updateCard,
+} from "../controllers/cards.controller.ts"
+import { defineRoute } from "../lib/route.ts"
+import {
+  cardActivationSchema,
+  cardCodeInputSchema,
+  cardHistoryEntrySchema,
+  cardHistoryQuerySchema,
+  cardSchema,
+  cardUpdateSchema,
+  unassignedCardSchema,
+} from "../schemas/cards.schemas.ts"
+import { createListSchema, idParamsSchema } from "../schemas/common.schemas.ts"
 
-export const cardRoutes: Route[] = []
+export const cardRoutes = [
+  defineRoute({
+    method: "get",
+    path: "/cards",
+    operationId: "listCards",
+    summary: "List all of the owner's cards",
+    access: "owner",
+    response: createListSchema(cardSchema),
+    handler: getCards,
+  }),
+  defineRoute({
+    method: "post",
+    path: "/cards/activate",
+    operationId: "checkCardCode",
+    summary: "Check that a scanned code can be activated, saving nothing",
+    access: "owner",
+    body: cardCodeInputSchema,
+    response: unassignedCardSchema,
+    errorStatuses: [404, 409, 429],
+    handler: checkCardCode,
+  }),
+  defineRoute({
+    method: "post",
+    path: "/cards",
+    operationId: "activateCard",
+    summary: "Claim an unassigned card and set its first destination",
+    access: "owner",
+    body: cardActivationSchema,
+    response: cardSchema,
+    status: 201,
+    errorStatuses: [404, 409, 429],
+    handler: activateCard,
+  }),
+  defineRoute({
+    method: "patch",
+    path: "/cards/{id}",
+    operationId: "updateCard",
+    summary: "Change a card's name, state, destination or time windows",
+    access: "owner",
+    isIdempotent: true,
+    params: idParamsSchema,
+    body: cardUpdateSchema,
+    response: cardSchema,
+    errorStatuses: [409],
+    handler: updateCard,
+  }),
+  defineRoute({
+    method: "get",
+    path: "/cards/{id}/history",
+    operationId: "listCardHistory",
+    summary: "List a card's destinations, starting with the current one",
+    access: "owner",
+    params: idParamsSchema,
+    query: cardHistoryQuerySchema,
+    response: createListSchema(cardHistoryEntrySchema),
+    handler: getCardHistory,
+  }),
+  defineRoute({
+    method: "post",
+    path: "/cards/{id}/release",
+    operationId: "releaseCard",
+    summary: "Return a card to unassigned, keeping its taps",
+    access: "owner",
+    isIdempotent: true,
+    params: idParamsSchema,
+    handler: releaseCard,
+  }),
+]

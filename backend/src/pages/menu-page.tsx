@@ -1,0 +1,130 @@
+import type { MenuFile, VisibleMenu } from "../repositories/menus.repository.ts"
+import { TONES } from "../rules/design-tokens.ts"
+import { getMediaKind, getMediaPath } from "../rules/media.ts"
+import { ButtonLink } from "./kit/button.tsx"
+import { Document } from "./kit/document.tsx"
+import { Icon } from "./kit/icon.tsx"
+import { Message } from "./kit/message.tsx"
+import { useTranslation } from "./kit/page-context.ts"
+import { definePage } from "./kit/page.tsx"
+
+const ZOOM_FACTOR = 2.5
+
+const STYLES = `
+.menu-header{display:flex;align-items:center;gap:12px}
+.menu-header h1{font-size:1.375rem}
+.menu-icon{display:grid;flex:none;place-items:center;width:48px;height:48px;border-radius:14px;background:${TONES.orange.background};color:${TONES.orange.icon};font-size:1.125rem}
+.menu-viewport{overflow:auto;border-radius:16px;background:var(--surface-muted);box-shadow:0 1px 3px #0000001f;cursor:zoom-in}
+.menu-viewport img{width:100%;max-width:none;height:auto}
+.zoomed{cursor:zoom-out}
+.zoomed img{width:${ZOOM_FACTOR * 100}%}
+figcaption{display:flex;align-items:center;justify-content:space-between;padding-left:4px}
+.zoom-button{display:flex;align-items:center;gap:6px;min-height:44px;padding:0 12px;border:0;border-radius:22px;background:none;color:var(--accent);font:inherit;font-weight:600;cursor:pointer}
+.zoom-button[aria-pressed=true]{background:var(--accent-tint)}
+`
+
+// Pinching is the browser's own zoom. A tap enlarges one page inside its frame
+// and scrolls so that the tapped point stays under the finger.
+const SCRIPT = `
+for (const figure of document.querySelectorAll("figure")) {
+  const viewport = figure.querySelector(".menu-viewport")
+  const button = figure.querySelector("button")
+  function toggleZoom(x, y) {
+    const height = viewport.offsetHeight
+    const isZoomed = viewport.classList.toggle("zoomed")
+    viewport.style.height = isZoomed ? height + "px" : ""
+    viewport.scrollTo(x * ${ZOOM_FACTOR - 1}, y * ${ZOOM_FACTOR - 1})
+    button.setAttribute("aria-pressed", isZoomed)
+  }
+  viewport.addEventListener("click", (event) =>
+    toggleZoom(event.offsetX, event.offsetY),
+  )
+  button.addEventListener("click", () => toggleZoom(0, 0))
+}
+`
+
+type MenuPhotoProps = { file: MenuFile; index: number; photoCount: number }
+
+function MenuPhoto({ file, index, photoCount }: MenuPhotoProps) {
+  const { t } = useTranslation()
+  const label = t("menu.pageNumber", { number: index + 1, total: photoCount })
+  return (
+    <figure>
+      <div className="menu-viewport" tabIndex={0}>
+        <img
+          src={getMediaPath(file.key, "large")}
+          alt={label}
+          width={file.width ?? undefined}
+          height={file.height ?? undefined}
+          loading={index === 0 ? "eager" : "lazy"}
+        />
+      </div>
+      <figcaption className="muted small">
+        {label}
+        <button className="zoom-button" type="button" aria-pressed="false">
+          <Icon name="searchOutline" />
+          {t("menu.zoom")}
+        </button>
+      </figcaption>
+    </figure>
+  )
+}
+
+function HostedMenu({ name, files }: VisibleMenu) {
+  const { t } = useTranslation()
+  const pdfFile = files.find((file) => getMediaKind(file.key) === "pdf")
+  if (pdfFile) {
+    return (
+      <Message
+        icon="restaurant"
+        title={name}
+        description={t("menu.pdfDescription")}
+      >
+        <ButtonLink href={getMediaPath(pdfFile.key)} icon="documentTextOutline">
+          {t("menu.openPdf")}
+        </ButtonLink>
+      </Message>
+    )
+  }
+
+  return (
+    <Document title={name}>
+      <header className="menu-header">
+        <div className="menu-icon">
+          <Icon name="restaurant" />
+        </div>
+        <div>
+          <h1>{name}</h1>
+          <p className="muted small">{t("menu.zoomHint")}</p>
+        </div>
+      </header>
+      {files.map((file, index) => (
+        <MenuPhoto
+          key={file.key}
+          file={file}
+          index={index}
+          photoCount={files.length}
+        />
+      ))}
+    </Document>
+  )
+}
+
+function MenuUnavailable() {
+  const { t } = useTranslation()
+  return (
+    <Message
+      icon="restaurant"
+      title={t("menu.unavailableTitle")}
+      description={t("menu.unavailableDescription")}
+    />
+  )
+}
+
+export const menuPage = definePage({
+  Component: HostedMenu,
+  styles: STYLES,
+  script: SCRIPT,
+})
+
+export const menuUnavailablePage = definePage({ Component: MenuUnavailable })

@@ -1,0 +1,111 @@
+import { getOnlyRow, type Queryable } from "../lib/database.ts"
+import type {
+  Menu,
+  MenuCreation,
+  MenuUpdate,
+} from "../schemas/menus.schemas.ts"
+
+type MenuKey = { id: string; ownerId: string }
+
+const MENU_COLUMNS = `id, name, media_keys AS "mediaKeys",
+  CASE (SELECT content_type FROM media WHERE key = media_keys[1])
+    WHEN 'application/pdf' THEN 'pdf' ELSE 'photos' END AS format,
+  updated_at AS "updatedAt"`
+
+export async function listMenus(
+  database: Queryable,
+  ownerId: string,
+): Promise<Menu[]> {
+  const { rows } = await database.query<Menu>(
+    `SELECT ${MENU_COLUMNS} FROM menus WHERE owner_id = $1 ORDER BY name, id`,
+    [ownerId],
+  )
+  return rows
+}
+
+/** Also keeps the menu from being deleted until the transaction ends. */
+export async function lockMenu(
+  transaction: Queryable,
+  { id, ownerId }: MenuKey,
+): Promise<Menu | undefined> {
+  const { rows } = await transaction.query<Menu>(
+    `SELECT ${MENU_COLUMNS} FROM menus WHERE id = $1 AND owner_id = $2
+     FOR KEY SHARE`,
+    [id, ownerId],
+  )
+  return rows[0]
+}
+
+export async function insertMenu(
+  database: Queryable,
+  ownerId: string,
+  { name, mediaKeys }: MenuCreation,
+): Promise<Menu> {
+  return getOnlyRow(
+    await database.query<Menu>(
+      `INSERT INTO menus (owner_id, name, media_keys) VALUES ($1, $2, $3)
+       RETURNING ${MENU_COLUMNS}`,
+      [ownerId, name, mediaKeys],
+    ),
+  )
+}
+
+/** Returns undefined if the menu is missing or `updatedAt` is stale. */
+export async function saveMenu(
+  database: Queryable,
+  { id, ownerId }: MenuKey,
+  { updatedAt, name, mediaKeys }: MenuUpdate,
+): Promise<Menu | undefined> {
+  const { rows } = await database.query<Menu>(
+    `UPDATE menus SET name = coalesce($4, name),
+       media_keys = coalesce($5, media_keys),
+       updated_at = get_next_updated_at(updated_at)
+     WHERE id = $1 AND owner_id = $2 AND updated_at = $3
+     RETURNING ${MENU_COLUMNS}`,
+    [id, ownerId, updatedAt, name, mediaKeys],
+  )
+  return rows[0]
+}
+
+/** Fails with a foreign key violation while a card uses the menu. */
+export async function deleteMenu(
+  database: Queryable,
+  { id, ownerId }: MenuKey,
+): Promise<boolean> {
+  const { rowCount } = await database.query(
+    "DELETE FROM menus WHERE id = $1 AND owner_id = $2",
+    [id, ownerId],
+  )
+  return rowCount === 1
+}
+
+export type MenuFile = {
+  key: string
+  contentType: string
+  width: number | null
+  height: number | null
+}
+
+export type VisibleMenu = { name: string; files: MenuFile[] }
+
+/** Finds a menu that an active card shows. */
+export async function findVisibleMenu(
+  database: Queryable,
+  id: string,
+): Promise<VisibleMenu | undefined> {
+  const { rows } = await database.query<VisibleMenu>(
+    `SELECT name, (
+       SELECT json_agg(json_build_object('key', key,
+         'contentType', content_type, 'width', width, 'height', height
+       ) ORDER BY array_position(media_keys, key))
+       FROM media WHERE key = ANY (media_keys)
+     ) AS files
+     FROM menus
+     WHERE id = $1 AND EXISTS (
+       SELECT FROM card_destinations
+       WHERE menu_id = $1 AND card_state = 'active' AND NOT is_suspended
+     )`,
+    [id],
+  )
+  return rows[0]
+}

@@ -1,0 +1,35 @@
+import { z } from "zod"
+import {
+  MENU_MAX_PHOTO_COUNT,
+  MENU_NAME_MAX_LENGTH,
+} from "../rules/card-limits.ts"
+import { createTextSchema, timestampSchema } from "./common.schemas.ts"
+
+export const menuSchema = z
+  .object({
+    id: z.uuid(),
+    name: z.string(),
+    mediaKeys: z.array(z.string()),
+    format: z.enum(["pdf", "photos"]),
+    updatedAt: timestampSchema,
+  })
+  .meta({ id: "Menu" })
+export type Menu = z.output<typeof menuSchema>
+
+const menuFieldsSchema = z.object({
+  name: createTextSchema({ maxLength: MENU_NAME_MAX_LENGTH, isRequired: true }),
+  mediaKeys: z
+    .array(z.string())
+    .min(1, "required")
+    .max(MENU_MAX_PHOTO_COUNT)
+    .meta({ description: "One PDF, or photos in display order." }),
+})
+
+export const menuCreationSchema = menuFieldsSchema.meta({ id: "MenuCreation" })
+export type MenuCreation = z.output<typeof menuCreationSchema>
+
+export const menuUpdateSchema = menuFieldsSchema
+  .partial()
+  .extend({ updatedAt: timestampSchema })
+  .meta({ id: "MenuUpdate" })
+export type MenuUpdate = z.output<typeof menuUpdateSchema>
