@@ -47,6 +47,10 @@ export default defineConfig([
       "import/no-unresolved": "off",
     },
   },
+  {
+    files: ["frontend/**/*.js"],
+    languageOptions: { globals: { __dirname: "readonly" } },
+  },
   { ignores: ["frontend/**"], extends: [typescript.configs.recommended] },
   {
     files: ["**/*.{ts,tsx}"],
@@ -54,6 +58,10 @@ export default defineConfig([
       eqeqeq: "error",
       "max-lines": ["error", 300],
       "@typescript-eslint/ban-ts-comment": "error",
+      "@typescript-eslint/no-empty-object-type": [
+        "error",
+        { allowInterfaces: "with-single-extends" },
+      ],
       "@typescript-eslint/no-explicit-any": "error",
       "@typescript-eslint/no-unused-vars": [
         "error",
@@ -62,7 +70,8 @@ export default defineConfig([
     },
   },
 
-  restrictImports(["frontend/**"], ["backend"]),
+  restrictImports(["frontend/*.{ts,tsx}"]),
+  restrictImports(["frontend/*/**"], ["backend"]),
   restrictImports(
     ["frontend/{components,providers}/**"],
     ["backend", "screens"],

@@ -1,4 +1,5 @@
 import { defineConfig } from "@playwright/test"
+import which from "which"
 import type { AppOptions } from "./support/test.ts"
 
 const LARGE_PHONE = { width: 390, height: 844 }
@@ -15,6 +16,11 @@ export default defineConfig<AppOptions>({
   expect: { timeout: 15_000 },
   reporter: "list",
   use: {
+    launchOptions: {
+      executablePath: process.env.CHROMIUM_PATH ?? which.sync("chromium"),
+      // No page under test may depend on another host.
+      args: ["--host-resolver-rules=MAP localhost 127.0.0.1, MAP * ~NOTFOUND"],
+    },
     actionTimeout: 20_000,
     viewport: LARGE_PHONE,
     hasTouch: true,

@@ -3,7 +3,6 @@ import { createServer } from "node:http"
 import { fileURLToPath } from "node:url"
 import { test as baseTest, expect } from "@playwright/test"
 import sirv from "sirv"
-import which from "which"
 import { createApiClient } from "./api-client.ts"
 import { createAppDriver } from "./app-driver.ts"
 import { startSeededBackend } from "./seeded-backend.ts"
@@ -15,7 +14,6 @@ export type AppOptions = { language: string }
 const PREVIEW_DIRECTORY = fileURLToPath(
   new URL("../../frontend/.preview", import.meta.url),
 )
-const PREVIEW_API_HOST = "localhost:4000"
 const ANIMATION_DURATION_MS = 500
 
 export const test = baseTest.extend({
@@ -38,19 +36,6 @@ export const test = baseTest.extend({
   signInToApi: ({ backend }, use) =>
     use((subject) => createApiClient(backend.url, subject)),
 
-  launchOptions: [
-    ({ backend }, use) =>
-      use({
-        executablePath: process.env.CHROMIUM_PATH ?? which.sync("chromium"),
-        // The preview's API address is fixed when it is exported, and each
-        // worker has its own backend. No other host resolves.
-        args: [
-          `--host-resolver-rules=MAP ${PREVIEW_API_HOST} 127.0.0.1:${backend.port}, MAP localhost 127.0.0.1, MAP * ~NOTFOUND`,
-        ],
-      }),
-    { scope: "worker" },
-  ],
-
   previewUrl: [
     async ({}, use) => {
       const server = createServer(sirv(PREVIEW_DIRECTORY, { single: true }))
@@ -60,10 +45,15 @@ export const test = baseTest.extend({
     },
     { scope: "worker" },
   ],
-  app: async ({ page, previewUrl, t }, use) => {
+  app: async ({ page, previewUrl, backend, language }, use) => {
+    await page.addInitScript((url) => {
+      globalThis.tapsetuApiUrl = url
+    }, backend.url)
     const uncaughtErrors = []
     page.on("pageerror", (error) => uncaughtErrors.push(error))
-    await use(createAppDriver(page, previewUrl, t))
+    await use(
+      createAppDriver({ page, previewUrl, backendUrl: backend.url, language }),
+    )
     expect(uncaughtErrors).toEqual([])
   },
 
@@ -89,6 +79,7 @@ export const test = baseTest.extend({
           ),
         ),
         fullPage: true,
+        style: "[data-testid=fake-controls] { display: none }",
       })
     }),
 })
