@@ -16,7 +16,7 @@ CREATE TABLE profiles (
   brochure_key text REFERENCES media,
   published boolean NOT NULL DEFAULT false,
   suspension_reason text,
-  created_at timestamptz(3) NOT NULL DEFAULT now(),
+  created_at timestamptz NOT NULL DEFAULT clock_timestamp(),
   updated_at timestamptz(3) NOT NULL DEFAULT now()
 );
 CREATE INDEX ON profiles (owner_id);

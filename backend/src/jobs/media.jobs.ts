@@ -1,3 +1,10 @@
+import { removeUnusedMedia } from "../lib/media-files.ts"
 import type { Job } from "./job.ts"
 
-export const mediaJobs: Job[] = []
+export const mediaJobs: Job[] = [
+  {
+    name: "remove-unused-media",
+    schedule: "40 3 * * *",
+    run: removeUnusedMedia,
+  },
+]

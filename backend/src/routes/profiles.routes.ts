@@ -1,3 +1,87 @@
-import type { Route } from "../lib/route.ts"
+import {
+  createProfile,
+  deleteProfile,
+  getProfile,
+  listProfiles,
+  suggestSlug,
+  updateProfile,
+} from "../controllers/profiles.controller.ts"
+import { defineRoute } from "../lib/route.ts"
+import { createListSchema, idParamsSchema } from "../schemas/common.schemas.ts"
+import {
+  profileCreationSchema,
+  profileSchema,
+  profileUpdateSchema,
+  slugSuggestionQuerySchema,
+  slugSuggestionSchema,
+} from "../schemas/profiles.schemas.ts"
 
-export const profileRoutes: Route[] = []
+export const profileRoutes = [
+  defineRoute({
+    method: "get",
+    path: "/profiles",
+    operationId: "listProfiles",
+    summary: "List the owner's profiles, oldest first",
+    access: "owner",
+    response: createListSchema(profileSchema),
+    handler: listProfiles,
+  }),
+  defineRoute({
+    method: "post",
+    path: "/profiles",
+    operationId: "createProfile",
+    summary: "Create a profile",
+    access: "owner",
+    isIdempotent: true,
+    body: profileCreationSchema,
+    response: profileSchema,
+    status: 201,
+    errorStatuses: [409],
+    handler: createProfile,
+  }),
+  defineRoute({
+    method: "get",
+    path: "/profiles/slug-suggestion",
+    operationId: "suggestSlug",
+    summary: "Get the available slug that is closest to a text",
+    access: "owner",
+    query: slugSuggestionQuerySchema,
+    response: slugSuggestionSchema,
+    errorStatuses: [409],
+    handler: suggestSlug,
+  }),
+  defineRoute({
+    method: "get",
+    path: "/profiles/{id}",
+    operationId: "getProfile",
+    summary: "Get a profile",
+    access: "owner",
+    params: idParamsSchema,
+    response: profileSchema,
+    handler: getProfile,
+  }),
+  defineRoute({
+    method: "patch",
+    path: "/profiles/{id}",
+    operationId: "updateProfile",
+    summary: "Edit, publish or unpublish a profile",
+    access: "owner",
+    isIdempotent: true,
+    params: idParamsSchema,
+    body: profileUpdateSchema,
+    response: profileSchema,
+    errorStatuses: [409],
+    handler: updateProfile,
+  }),
+  defineRoute({
+    method: "delete",
+    path: "/profiles/{id}",
+    operationId: "deleteProfile",
+    summary: "Delete a profile that no card opens; its enquiries remain",
+    access: "owner",
+    isIdempotent: true,
+    params: idParamsSchema,
+    errorStatuses: [409],
+    handler: deleteProfile,
+  }),
+]

@@ -49,3 +49,7 @@ export function buildDirectionsLink(address: string): string {
   const destination = encodeURIComponent(address.replaceAll("\n", ", "))
   return `https://www.google.com/maps/dir/?api=1&destination=${destination}`
 }
+
+export function buildEmailLink(email: string): string {
+  return `mailto:${encodeURIComponent(email).replace("%40", "@")}`
+}

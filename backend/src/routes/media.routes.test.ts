@@ -1,0 +1,245 @@
+import sharp from "sharp"
+import { describe, expect, it } from "vitest"
+
+import { removeUnusedMedia } from "../lib/media-files.ts"
+import { MAX_FILE_BYTES } from "../rules/media.ts"
+import {
+  buildImage,
+  postFile,
+  uploadPdf,
+  uploadPhoto,
+} from "../test/media.factories.ts"
+import { createProfile, patchProfile } from "../test/profiles.factories.ts"
+import { setUpTestServer } from "../test/test-server.ts"
+
+const server = setUpTestServer()
+
+const DAY_MS = 24 * 60 * 60_000
+const HEIC_HEADER = Buffer.from("\0\0\0\x18ftypheic\0\0\0\0mif1heic", "latin1")
+
+function buildPdf(byteCount) {
+  const content = Buffer.alloc(byteCount, " ")
+  content.write("%PDF-1.4\n")
+  return content
+}
+
+async function uploadAndInspect(content, size = "large") {
+  const owner = await server.signInOwner()
+  const { body } = await postFile(owner, content).expect(201)
+  const download = await owner.api.get(`/media/${body.key}?size=${size}`)
+  return sharp(download.body).metadata()
+}
+
+function buildRotatedPhotoWithGps() {
+  return buildImage({ width: 60, height: 40 })
+    .withMetadata({ orientation: 6 })
+    .withExifMerge({
+      IFD3: { GPSLatitudeRef: "N", GPSLatitude: "18/1 31/1 0/1" },
+    })
+    .jpeg()
+    .toBuffer()
+}
+
+describe("POST /media", () => {
+  it("turns a JPEG with EXIF orientation 6 upright", async () => {
+    const image = await uploadAndInspect(await buildRotatedPhotoWithGps())
+
+    expect(image).toMatchObject({ width: 40, height: 60 })
+  })
+
+  it.each(["small", "medium", "large"])(
+    "strips EXIF from size %s",
+    async (size) => {
+      const image = await uploadAndInspect(
+        await buildRotatedPhotoWithGps(),
+        size,
+      )
+
+      expect(image.exif).toBeUndefined()
+    },
+  )
+
+  it.each([
+    ["small", 320, 320],
+    ["medium", 960, 480],
+    ["large", 2048, 1024],
+  ])("serves size %s at %ix%i", async (size, width, height) => {
+    const content = await buildImage({ width: 3000, height: 1500 })
+      .jpeg()
+      .toBuffer()
+
+    expect(await uploadAndInspect(content, size)).toMatchObject({
+      width,
+      height,
+    })
+  })
+
+  it.each([
+    ["WebP", () => buildImage().webp()],
+    ["a transparent PNG", () => buildImage().ensureAlpha(0.5).png()],
+    ["a 16-bit grey PNG", () => buildImage().toColourspace("grey16").png()],
+    ["a CMYK JPEG", () => buildImage().toColourspace("cmyk").jpeg()],
+  ])("converts %s to an sRGB JPEG", async (_name, build) => {
+    const image = await uploadAndInspect(await build().toBuffer())
+
+    expect(image).toMatchObject({ format: "jpeg", space: "srgb", width: 60 })
+  })
+
+  it("types a PDF by its bytes, not its name", async () => {
+    const owner = await server.signInOwner()
+    const { body } = await postFile(owner, buildPdf(100), "मेनू.jpg")
+
+    const response = await owner.api.get(`/media/${body.key}`)
+
+    expect(response.type).toBe("application/pdf")
+  })
+
+  it("names the format of HEIC bytes called a.jpg in its 415", async () => {
+    const response = await postFile(await server.signInOwner(), HEIC_HEADER)
+
+    expect(response.status).toBe(415)
+    expect(response.body.message).toContain("image/heic")
+  })
+
+  it.each([
+    ["an SVG", Buffer.from('<svg xmlns="http://www.w3.org/2000/svg"/>')],
+    ["an empty file", Buffer.alloc(0)],
+    ["a truncated JPEG", Buffer.from([0xff, 0xd8, 0xff, 0xe0, 0, 16])],
+  ])("returns 415 for %s", async (_name, content) => {
+    const response = await postFile(await server.signInOwner(), content)
+
+    expect(response.status).toBe(415)
+  })
+
+  it.each([
+    [MAX_FILE_BYTES, 201],
+    [MAX_FILE_BYTES + 1, 413],
+  ])("answers a file of %i bytes with %i", async (byteCount, status) => {
+    const response = await postFile(
+      await server.signInOwner(),
+      buildPdf(byteCount),
+    )
+
+    expect(response.status).toBe(status)
+  })
+
+  it("returns 413 for an image over the pixel limit", async () => {
+    const content = await buildImage({ width: 7000, height: 6000 })
+      .jpeg({ optimiseCoding: false })
+      .toBuffer()
+
+    const response = await postFile(await server.signInOwner(), content)
+
+    expect(response.body.code).toBe("image_too_large")
+  })
+
+  it.each([
+    ["no body", (request) => request],
+    [
+      "another field name",
+      (request) => request.attach("photo", buildPdf(9), "a.pdf"),
+    ],
+    [
+      "a malformed body",
+      (request) =>
+        request.type("multipart/form-data; boundary=x").send("--x\r\n"),
+    ],
+  ])("returns 400 for %s", async (_name, addBody) => {
+    const owner = await server.signInOwner()
+
+    const response = await addBody(owner.api.post("/media"))
+
+    expect(response.status).toBe(400)
+  })
+
+  it("refuses a file beyond the account's quota", async () => {
+    const owner = await server.signInOwner()
+    await uploadPdf(owner)
+    await server.pool.query("UPDATE media SET byte_count = 2147483647")
+
+    const response = await postFile(owner, buildPdf(100))
+
+    expect(response.body.code).toBe("media_quota_exceeded")
+  })
+})
+
+describe("GET /media/:key", () => {
+  it("hides an unattached file from another owner", async () => {
+    const key = await uploadPhoto(await server.signInOwner())
+    const otherOwner = await server.signInOwner()
+
+    expect((await otherOwner.api.get(`/media/${key}`)).status).toBe(404)
+  })
+
+  it.each([
+    [true, 200],
+    [false, 404],
+  ])(
+    "answers a customer when published is %s with %i",
+    async (published, status) => {
+      const owner = await server.signInOwner()
+      const key = await uploadPhoto(owner)
+      await createProfile(owner, { photoKeys: [key], published })
+
+      expect((await server.api.get(`/media/${key}`)).status).toBe(status)
+    },
+  )
+
+  it("hides a file that the published profile does not show", async () => {
+    const owner = await server.signInOwner()
+    await createProfile(owner, { photoKeys: [await uploadPhoto(owner)] })
+    const privateKey = await uploadPhoto(owner)
+
+    expect((await server.api.get(`/media/${privateKey}`)).status).toBe(404)
+  })
+
+  it("hides a brochure once it is removed from the profile", async () => {
+    const owner = await server.signInOwner()
+    const brochureKey = await uploadPdf(owner)
+    const profile = await createProfile(owner, { brochureKey })
+    await server.api.get(`/media/${brochureKey}`).expect(200)
+
+    await patchProfile(owner, profile, { brochureKey: null }).expect(200)
+
+    expect((await server.api.get(`/media/${brochureKey}`)).status).toBe(404)
+  })
+})
+
+describe("removeUnusedMedia", () => {
+  async function runAfterDays(dayCount) {
+    server.clock.setTime(
+      new Date(server.clock.now().getTime() + dayCount * DAY_MS),
+    )
+    await removeUnusedMedia(server.dependencies)
+  }
+
+  it("removes every size of an old file that nothing references", async () => {
+    await uploadPhoto(await server.signInOwner())
+
+    await runAfterDays(15)
+
+    expect(server.mediaStore.listPaths()).toEqual([])
+  })
+
+  it("keeps a recent file that a queued edit may still attach", async () => {
+    await uploadPdf(await server.signInOwner())
+
+    await runAfterDays(13)
+
+    expect(server.mediaStore.listPaths()).toHaveLength(1)
+  })
+
+  it("keeps the photos and brochure of a draft profile", async () => {
+    const owner = await server.signInOwner()
+    await createProfile(owner, {
+      photoKeys: [await uploadPhoto(owner)],
+      brochureKey: await uploadPdf(owner),
+      published: false,
+    })
+    const storedPaths = server.mediaStore.listPaths()
+
+    await runAfterDays(15)
+
+    expect(server.mediaStore.listPaths()).toEqual(storedPaths)
+  })
+})
