@@ -1,3 +1,75 @@
-import type { Route } from "../lib/route.ts"
+import {
+  closeSupportRequest,
+  createSupportRequest,
+  listSupportRequests,
+  markSupportRequestRead,
+  replyToSupportRequest,
+} from "../controllers/support.controller.ts"
+import { defineRoute } from "../lib/route.ts"
+import { createListSchema, idParamsSchema } from "../schemas/common.schemas.ts"
+import {
+  newSupportReplySchema,
+  newSupportRequestSchema,
+  supportReadPositionSchema,
+  supportRequestSchema,
+} from "../schemas/support.schemas.ts"
 
-export const supportRoutes: Route[] = []
+export const supportRoutes = [
+  defineRoute({
+    method: "get",
+    path: "/support",
+    operationId: "listSupportRequests",
+    summary: "List the owner's support requests with their replies",
+    access: "owner",
+    response: createListSchema(supportRequestSchema),
+    handler: listSupportRequests,
+  }),
+  defineRoute({
+    method: "post",
+    path: "/support",
+    operationId: "createSupportRequest",
+    summary: "Raise a support request",
+    access: "owner",
+    isIdempotent: true,
+    body: newSupportRequestSchema,
+    response: supportRequestSchema,
+    status: 201,
+    errorStatuses: [429],
+    handler: createSupportRequest,
+  }),
+  defineRoute({
+    method: "post",
+    path: "/support/{id}/replies",
+    operationId: "replyToSupportRequest",
+    summary: "Add the owner's reply, which opens the request again",
+    access: "owner",
+    isIdempotent: true,
+    params: idParamsSchema,
+    body: newSupportReplySchema,
+    response: supportRequestSchema,
+    status: 201,
+    errorStatuses: [429],
+    handler: replyToSupportRequest,
+  }),
+  defineRoute({
+    method: "post",
+    path: "/support/{id}/read",
+    operationId: "markSupportRequestRead",
+    summary: "Mark the first replyCount replies as read",
+    access: "owner",
+    params: idParamsSchema,
+    body: supportReadPositionSchema,
+    response: supportRequestSchema,
+    handler: markSupportRequestRead,
+  }),
+  defineRoute({
+    method: "post",
+    path: "/support/{id}/close",
+    operationId: "closeSupportRequest",
+    summary: "Close a support request",
+    access: "owner",
+    params: idParamsSchema,
+    response: supportRequestSchema,
+    handler: closeSupportRequest,
+  }),
+]
