@@ -6,3 +6,8 @@ declare module "nativewind/preset" {
   const preset: import("tailwindcss").Config
   export default preset
 }
+
+declare module "*.png" {
+  const assetId: number
+  export default assetId
+}

@@ -1,4 +1,35 @@
 import { format } from "node:util"
+import { notifyManager } from "@tanstack/react-query"
+import { act, configure } from "@testing-library/react-native"
+
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default,
+)
+
+// Without a layout engine, FlashList needs sizes to render any row.
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
+  const windowLayout = { x: 0, y: 0, width: 400, height: 900 }
+  return {
+    ...jest.requireActual(
+      "@shopify/flash-list/dist/recyclerview/utils/measureLayout",
+    ),
+    measureParentSize: () => windowLayout,
+    measureFirstChildLayout: () => windowLayout,
+    measureItemLayout: () => ({ ...windowLayout, height: 60 }),
+  }
+})
+
+// An icon sets state after loading its font, which would be outside act().
+jest.mock("expo-font", () => ({
+  ...jest.requireActual("expo-font"),
+  isLoaded: () => true,
+}))
+
+configure({ asyncUtilTimeout: 10_000 })
+
+// TanStack Query notifies components from a timer, also outside act().
+notifyManager.setNotifyFunction((notify) => act(notify))
 
 const consoleMessages: string[] = []
 

@@ -1,0 +1,27 @@
+import type { Ref } from "react"
+import { TextInput, type TextInputProps } from "react-native"
+import { useThemeColors } from "@/theme/use-theme-colors"
+import { MAX_FONT_SCALE } from "./text"
+
+export type BareTextInputProps = TextInputProps & { ref?: Ref<TextInput> }
+
+/** A themed input without a border. The component around it shows focus. */
+export function BareTextInput({
+  className = "",
+  style,
+  ...props
+}: BareTextInputProps) {
+  const colors = useThemeColors()
+
+  return (
+    <TextInput
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      placeholderTextColor={colors["text-muted"]}
+      cursorColor={colors.accent}
+      selectionColor={colors.primary}
+      className={`min-w-0 flex-1 px-0 py-3 text-[16px] text-text ${className}`}
+      style={[{ outlineWidth: 0, outlineStyle: "solid" }, style]}
+      {...props}
+    />
+  )
+}

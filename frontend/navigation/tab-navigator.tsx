@@ -1,0 +1,25 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs"
+import { CardsScreen } from "@/screens/cards/cards-screen"
+import { EnquiriesScreen } from "@/screens/enquiries/enquiries-screen"
+import { HomeScreen } from "@/screens/home/home-screen"
+import { MoreScreen } from "@/screens/more/more-screen"
+import { ProfilesScreen } from "@/screens/profiles/profiles-screen"
+import type { TabParams } from "./route-params"
+import { TabBar } from "./tab-bar"
+
+const Tab = createBottomTabNavigator<TabParams>()
+
+export function TabNavigator() {
+  return (
+    <Tab.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false }}
+    >
+      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Cards" component={CardsScreen} />
+      <Tab.Screen name="Profiles" component={ProfilesScreen} />
+      <Tab.Screen name="Enquiries" component={EnquiriesScreen} />
+      <Tab.Screen name="More" component={MoreScreen} />
+    </Tab.Navigator>
+  )
+}

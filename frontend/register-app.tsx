@@ -1,0 +1,11 @@
+import "./theme/global.css"
+import { registerRootComponent } from "expo"
+import { preventAutoHideAsync } from "expo-splash-screen"
+import type { Adapters } from "@/services/device/adapters"
+import { AppRoot } from "./app-root"
+
+export function registerApp(adapters: Adapters) {
+  // AppRoot hides the splash screen once it has cached data to show.
+  void preventAutoHideAsync()
+  registerRootComponent(() => <AppRoot adapters={adapters} />)
+}

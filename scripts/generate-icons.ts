@@ -1,0 +1,66 @@
+// Writes the app's PNG icons. Run with: npx tsx scripts/generate-icons.ts
+import { join } from "node:path"
+import sharp from "sharp"
+import { COLORS } from "../backend/src/rules/design-tokens.ts"
+
+const OUTPUT_DIRECTORY = join(import.meta.dirname, "../frontend/assets")
+const { primary, accent, surface, "surface-inverse": ink } = COLORS.light
+
+/** A tap's waves above a bridge ("setu"), centred in a 100 by 100 box. */
+function drawMark(waveColor: string, bridgeColor: string, scale: number) {
+  return `<g transform="translate(50 50) scale(${scale}) translate(-50 -50)">
+    <g fill="none" stroke="${waveColor}" stroke-width="6.5" stroke-linecap="round">
+      <path d="M28.5 30.5a32 32 0 0 1 43 0"/>
+      <path d="M38 40.5a18 18 0 0 1 24 0"/>
+    </g>
+    <path fill="${bridgeColor}" stroke="${bridgeColor}" stroke-width="4" stroke-linejoin="round"
+      d="M20 61Q50 43 80 61V76H68A18 15 0 0 0 32 76H20Z"/>
+  </g>`
+}
+
+function drawBackground(cornerRadius: number) {
+  return `<radialGradient id="glow" cx="1" cy="0" r="1.1">
+      <stop stop-color="${accent}"/><stop offset="1" stop-color="${ink}"/>
+    </radialGradient>
+    <rect width="100" height="100" rx="${cornerRadius}" fill="url(#glow)"/>`
+}
+
+const ICONS = [
+  {
+    name: "icon",
+    size: 1024,
+    content: drawBackground(0) + drawMark(primary, surface, 1),
+  },
+  // Android masks an adaptive icon to as little as its central 61%.
+  {
+    name: "adaptive-icon",
+    size: 1024,
+    content: drawMark(primary, surface, 0.68),
+  },
+  {
+    name: "monochrome-icon",
+    size: 1024,
+    content: drawMark(surface, surface, 0.68),
+  },
+  {
+    name: "notification-icon",
+    size: 96,
+    content: drawMark(surface, surface, 1.35),
+  },
+  {
+    name: "splash-icon",
+    size: 512,
+    content: drawBackground(24) + drawMark(primary, surface, 1),
+  },
+]
+
+async function writeIcons() {
+  for (const { name, size, content } of ICONS) {
+    const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${size}" height="${size}" viewBox="0 0 100 100">${content}</svg>`
+    await sharp(Buffer.from(svg))
+      .png({ compressionLevel: 9 })
+      .toFile(join(OUTPUT_DIRECTORY, `${name}.png`))
+  }
+}
+
+void writeIcons()
