@@ -5,17 +5,14 @@ import { OverlayHost } from "@/components/overlay-host"
 import { ToastHost } from "@/components/toast"
 import { LINKING } from "@/navigation/linking"
 import { RootNavigator } from "@/navigation/root-navigator"
-import { AppProviders } from "@/providers/app-providers"
-import type { Adapters } from "@/services/device/adapters"
+import { AppProviders, type AppDependencies } from "@/providers/app-providers"
 import { useNavigationTheme } from "@/theme/use-navigation-theme"
 
-type AppRootProps = { adapters: Adapters }
-
-export function AppRoot({ adapters }: AppRootProps) {
+export function AppRoot({ adapters, http }: AppDependencies) {
   const theme = useNavigationTheme()
 
   return (
-    <AppProviders adapters={adapters}>
+    <AppProviders adapters={adapters} http={http}>
       <StatusBar style="auto" />
       <NavigationContainer
         theme={theme}

@@ -5,7 +5,12 @@ import type { Adapters } from "@/services/device/adapters"
 import { AppRoot } from "./app-root"
 
 export function registerApp(adapters: Adapters) {
+  const http = {
+    baseUrl: adapters.apiUrl,
+    fetch: (request: Request) => fetch(request),
+  }
+
   // AppRoot hides the splash screen once it has cached data to show.
   void preventAutoHideAsync()
-  registerRootComponent(() => <AppRoot adapters={adapters} />)
+  registerRootComponent(() => <AppRoot adapters={adapters} http={http} />)
 }

@@ -32,6 +32,7 @@ export const LINKING: LinkingOptions<RootStackParams> = {
       ScanQr: "scan",
       Assistant: "assistant",
       Support: "support",
+      NewSupportRequest: "support/new",
       SupportThread: "support/:requestId",
       Orders: "orders",
       Settings: "settings",

@@ -20,7 +20,8 @@ export async function createTestEnvironment({
   adapters = createFakeAdapters(),
   user = buildUser(),
 } = {}) {
-  adapters.http = api.http
+  adapters.apiUrl = api.http.baseUrl
+  adapters.fileTransfer.fetch = api.http.fetch
   if (user) await storeTestSession(adapters, user)
   return { api, adapters }
 }
@@ -47,7 +48,7 @@ export async function renderScreen(
   let unhandledRoute
 
   const result = await renderAndRestore(
-    <AppProviders adapters={adapters}>
+    <AppProviders adapters={adapters} http={api.http}>
       <NavigationContainer
         ref={navigationRef}
         initialState={{ routes: [{ name: "Previous" }, { name, params }] }}
