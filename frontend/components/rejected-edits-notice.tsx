@@ -2,7 +2,10 @@ import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
-import { useRejectedEdits } from "@/services/sync/edit-status"
+import {
+  useHasUnstoredEdits,
+  useRejectedEdits,
+} from "@/services/sync/edit-status"
 
 import { BottomSheet } from "./bottom-sheet"
 import { Button } from "./button"
@@ -16,6 +19,17 @@ export function RejectedEditsNotice() {
   const { t } = useTranslation()
   const { rejectedEdits, dismissRejectedEdits } = useRejectedEdits()
   const [isSheetVisible, setIsSheetVisible] = useState(false)
+  const hasUnstoredEdits = useHasUnstoredEdits()
+
+  if (hasUnstoredEdits) {
+    return (
+      <View role="alert" className="bg-danger-tint px-4 py-2">
+        <Text variant="label" color="danger">
+          {t("rejectedEdits.storageFull")}
+        </Text>
+      </View>
+    )
+  }
   if (rejectedEdits.length === 0) return null
 
   const title = t("rejectedEdits.title", { count: rejectedEdits.length })

@@ -9,6 +9,7 @@ import {
 
 import { unwrapResponse } from "./client"
 import { useDataContext } from "./data-context"
+import { queryKeys } from "./query-keys"
 
 type PreferenceChanges = Partial<Pick<User, "language" | "appLock">> & {
   notifPrefs?: Partial<User["notifPrefs"]>
@@ -31,28 +32,45 @@ export function useSessionStage(): SessionStage {
   return useStore(state, ({ session }) => getSessionStage(session))
 }
 
+function applyPreferences(user: User, changes: PreferenceChanges): User {
+  const notifPrefs = { ...user.notifPrefs, ...changes.notifPrefs }
+  return { ...user, ...changes, notifPrefs }
+}
+
+/** The changes that undo `changes` on `user`. */
+function invertPreferences(
+  user: User,
+  { language, appLock, notifPrefs = {} }: PreferenceChanges,
+): PreferenceChanges {
+  return {
+    ...(language !== undefined && { language: user.language }),
+    ...(appLock !== undefined && { appLock: user.appLock }),
+    notifPrefs: Object.fromEntries(
+      Object.entries(user.notifPrefs).filter(([key]) => key in notifPrefs),
+    ),
+  }
+}
+
 /** Shows the change at once, and reverts it when the request fails. */
 export function useUpdatePreferences() {
   const { scope } = useDataContext()
-  return useMutation({
-    // Serial, so that each change starts from the result of the previous one.
-    scope: { id: "preferences" },
-    mutationFn: async (changes: PreferenceChanges) => {
-      const user = scope.state.getState().session?.user
-      if (!user) throw new Error("Updating preferences requires a session")
 
-      const notifPrefs = { ...user.notifPrefs, ...changes.notifPrefs }
-      await scope.updateSession({ user: { ...user, ...changes, notifPrefs } })
-      try {
-        const updatedUser = await unwrapResponse(
-          scope.apiClient.PATCH("/me", { body: changes }),
-        )
-        await scope.updateSession({ user: updatedUser })
-      } catch (error) {
-        await scope.updateSession({ user })
-        throw error
-      }
-    },
+  async function storePreferences(changes: PreferenceChanges) {
+    const user = scope.state.getState().session?.user
+    if (!user) return {}
+    await scope.updateSession({ user: applyPreferences(user, changes) })
+    return invertPreferences(user, changes)
+  }
+
+  return useMutation({
+    mutationKey: queryKeys.preferences,
+    // Serial, so that the server receives quick changes in order.
+    scope: { id: "preferences" },
+    mutationFn: (changes: PreferenceChanges) =>
+      unwrapResponse(scope.apiClient.PATCH("/me", { body: changes })),
+    onMutate: storePreferences,
+    onError: (_error, _changes, undoChanges = {}) =>
+      storePreferences(undoChanges),
   })
 }
 

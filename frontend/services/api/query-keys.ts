@@ -1,6 +1,7 @@
 /** A resource's keys share its first element, so they invalidate together. */
 export const queryKeys = {
   authProviders: ["auth-providers"],
+  preferences: ["preferences"],
   cards: ["cards"],
   cardDetail: (cardId: string, ...parts: unknown[]) => [
     "cards",

@@ -2,12 +2,14 @@ import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persi
 import type { Query, QueryClient } from "@tanstack/react-query"
 import {
   persistQueryClientRestore,
+  persistQueryClientSave,
   persistQueryClientSubscribe,
   type PersistedClient,
 } from "@tanstack/react-query-persist-client"
 
 import type { KeyValueStorage } from "@/services/device/types/storage"
 
+const SAVE_INTERVAL_MS = 1000
 const MAX_QUERY_AGE_MS = 90 * 24 * 60 * 60_000
 
 // The default keeps only successful queries, which would discard the last
@@ -40,26 +42,32 @@ function serializeClient(client: PersistedClient): string {
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } })
 }
 
-/** Restores the cache, then saves it until the returned function is called. */
+type QueryPersistence = { saveNow: () => Promise<void>; stop: () => void }
+
+/** Restores the cache, then saves it at most once a second. */
 export async function startQueryPersistence(
   queryClient: QueryClient,
   storage: KeyValueStorage,
-): Promise<() => void> {
-  const persister = createAsyncStoragePersister({
-    storage,
-    key: "query-cache",
-    serialize: serializeClient,
-  })
-  // The library removes an unreadable cache before it rejects.
-  await persistQueryClientRestore({
+): Promise<QueryPersistence> {
+  const createOptions = (throttleTime: number) => ({
     queryClient,
-    persister,
     maxAge: Infinity,
-  }).catch(() => undefined)
-
-  return persistQueryClientSubscribe({
-    queryClient,
-    persister,
     dehydrateOptions: { shouldDehydrateQuery: shouldPersistQuery },
+    persister: createAsyncStoragePersister({
+      storage,
+      key: "query-cache",
+      serialize: serializeClient,
+      throttleTime,
+    }),
   })
+  const throttledOptions = createOptions(SAVE_INTERVAL_MS)
+  const immediateOptions = createOptions(0)
+
+  // The library removes an unreadable cache before it rejects.
+  await persistQueryClientRestore(throttledOptions).catch(() => undefined)
+
+  return {
+    saveNow: () => persistQueryClientSave(immediateOptions),
+    stop: persistQueryClientSubscribe(throttledOptions),
+  }
 }

@@ -70,17 +70,16 @@ export async function openAccountScope(
   }
   const recordApi = createRecordApi(fetchOptions)
 
-  const [stopQueryPersistence, editQueue] = await Promise.all([
-    startQueryPersistence(queryClient, storage),
-    openEditQueue({
-      storage,
-      recordApi,
-      queryClient,
-      canSend: () =>
-        adapters.network.isOnline() &&
-        getSessionStage(state.getState().session) === "ready",
-    }),
-  ])
+  const queryPersistence = await startQueryPersistence(queryClient, storage)
+  const editQueue = await openEditQueue({
+    storage,
+    recordApi,
+    queryClient,
+    saveCache: queryPersistence.saveNow,
+    canSend: () =>
+      adapters.network.isOnline() &&
+      getSessionStage(state.getState().session) === "ready",
+  })
 
   state.setState({ isOnline: adapters.network.isOnline() })
   const unsubscribeFromNetwork = adapters.network.subscribe((isOnline) =>
@@ -99,7 +98,7 @@ export async function openAccountScope(
   function close() {
     isClosed = true
     unsubscribeFromNetwork()
-    stopQueryPersistence()
+    queryPersistence.stop()
     editQueue.close()
     storage.close()
   }

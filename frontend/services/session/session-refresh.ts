@@ -1,6 +1,7 @@
 import { jwtDecode } from "jwt-decode"
 
 import { unwrapResponse } from "@/services/api/client"
+import { queryKeys } from "@/services/api/query-keys"
 
 import type { AccountScope } from "./account-scope"
 
@@ -17,11 +18,14 @@ async function renewToken(scope: AccountScope, token: string) {
   await scope.updateSession({ token: renewal.token })
 }
 
+// A preference that changes before or during the request may be newer than the
+// response, which is then not used.
 async function reloadUser(scope: AccountScope) {
+  if (scope.queryClient.isMutating({ mutationKey: queryKeys.preferences }))
+    return
   const getUser = () => scope.state.getState().session?.user
   const userBeforeRequest = getUser()
   const user = await unwrapResponse(scope.apiClient.GET("/me"))
-  // A preference that changed during the request is newer than the response.
   if (getUser() === userBeforeRequest) await scope.updateSession({ user })
 }
 

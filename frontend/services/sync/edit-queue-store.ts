@@ -13,17 +13,35 @@ export type EditQueueState = {
   /** Kept until the owner dismisses them. */
   rejectedEdits: RejectedEdit[]
   versionChanges: VersionChange[]
+  /** True while writes fail, as on a full disk. The edits still sync. */
+  hasStorageError: boolean
 }
 
 export async function restoreEditQueueStore(
   storage: KeyValueStorage,
 ): Promise<StoreApi<EditQueueState>> {
+  async function writeState(key: string, value: string): Promise<void> {
+    const hasStorageError = await storage.setItem(key, value).then(
+      () => false,
+      () => true,
+    )
+    if (hasStorageError !== store.getState().hasStorageError) {
+      store.setState({ hasStorageError })
+    }
+  }
+
   const store = createStore<EditQueueState>()(
-    persist<EditQueueState>(
-      () => ({ pendingEdits: [], rejectedEdits: [], versionChanges: [] }),
+    persist(
+      (): EditQueueState => ({
+        pendingEdits: [],
+        rejectedEdits: [],
+        versionChanges: [],
+        hasStorageError: false,
+      }),
       {
         name: EDIT_QUEUE_STORAGE_KEY,
-        storage: createJSONStorage(() => storage),
+        storage: createJSONStorage(() => ({ ...storage, setItem: writeState })),
+        partialize: (state) => ({ ...state, hasStorageError: false }),
         skipHydration: true,
       },
     ),

@@ -17,14 +17,14 @@ const FIRST_RETRY_DELAY_MS = 2_000
 const MAX_RETRY_DELAY_MS = 60_000
 // An edit that the server always fails on must not block the others forever.
 const MAX_INTERNAL_ERROR_COUNT = 8
-// Kept after the queue empties for open forms and for the persisted cache,
-// both of which can still hold a replaced version.
+// Kept after the queue empties, since an open form can hold a replaced version.
 const RETAINED_VERSION_CHANGE_COUNT = 500
 
 type EditQueueDependencies = {
   storage: KeyValueStorage
   recordApi: RecordApi
   queryClient: QueryClient
+  saveCache: () => Promise<void>
   canSend: () => boolean
 }
 
@@ -41,6 +41,7 @@ export async function openEditQueue({
   storage,
   recordApi,
   queryClient,
+  saveCache,
   canSend,
 }: EditQueueDependencies): Promise<EditQueue> {
   const store = await restoreEditQueueStore(storage)
@@ -59,17 +60,18 @@ export async function openEditQueue({
     }))
   }
 
-  function completeEdit(
+  async function completeEdit(
     { resource, target }: Edit,
     baseVersion: string,
     savedRecord: VersionedRecord | null,
   ) {
+    if (savedRecord) storeCachedRecord(queryClient, resource, savedRecord)
+    else removeCachedRecord(queryClient, resource, target.id)
     invalidateDetailQueries(queryClient, resource)
-    if (!savedRecord) {
-      removeCachedRecord(queryClient, resource, target.id)
-      return dequeue()
-    }
-    storeCachedRecord(queryClient, resource, savedRecord)
+    // Otherwise a restart could find the edit in neither the queue nor the cache.
+    await saveCache()
+    if (!savedRecord) return dequeue()
+
     const { pendingEdits, versionChanges } = store.getState()
     const retainedChanges =
       pendingEdits.length > 1
@@ -104,7 +106,7 @@ export async function openEditQueue({
     const baseVersion = resolveBaseVersion(edit.target, versionChanges)
     try {
       const savedRecord = await recordApi.sendEdit(edit, baseVersion)
-      completeEdit(edit, baseVersion, savedRecord)
+      await completeEdit(edit, baseVersion, savedRecord)
       return true
     } catch (error) {
       if (!(error instanceof ApiError)) return false

@@ -12,3 +12,12 @@ export function useRejectedEdits() {
   const rejectedEdits = useStore(store, (state) => state.rejectedEdits)
   return { rejectedEdits, dismissRejectedEdits }
 }
+
+/** Whether closing the app now would lose pending edits. */
+export function useHasUnstoredEdits(): boolean {
+  const { store } = useDataContext().scope.editQueue
+  return useStore(
+    store,
+    (state) => state.hasStorageError && state.pendingEdits.length > 0,
+  )
+}
