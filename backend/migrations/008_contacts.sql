@@ -10,4 +10,4 @@ CREATE TABLE contacts (
   created_at timestamptz(3) NOT NULL DEFAULT now(),
   updated_at timestamptz(3) NOT NULL DEFAULT now()
 );
-CREATE INDEX ON contacts (owner_id);
+CREATE INDEX ON contacts (owner_id, id);

@@ -1,0 +1,100 @@
+import { ApiError, NotFoundError, StaleWriteError } from "../lib/errors.ts"
+import { attachMedia } from "../lib/media-attachment.ts"
+import type { OwnerContext } from "../lib/route.ts"
+import {
+  countContacts,
+  deleteContactRow,
+  findContact,
+  insertContact,
+  selectContacts,
+  updateContactIfCurrent,
+} from "../repositories/contacts.repository.ts"
+import { MAX_CONTACTS_PER_ACCOUNT } from "../rules/contact-fields.ts"
+import type { List } from "../schemas/common.schemas.ts"
+import type {
+  Contact,
+  ContactCreate,
+  ContactUpdate,
+} from "../schemas/contacts.schemas.ts"
+
+// The app keeps every contact for offline search, so pages are large.
+const PAGE_SIZE = 1000
+
+type IdParams = { params: { id: string } }
+
+async function attachCardPhoto({
+  database,
+  dependencies,
+  user,
+  body: { cardPhotoKey },
+}: OwnerContext<{ body: { cardPhotoKey?: string | null } }>): Promise<void> {
+  if (!cardPhotoKey) return
+  await attachMedia(database, {
+    ownerId: user.id,
+    keys: [cardPhotoKey],
+    field: "cardPhotoKey",
+    kind: "image",
+    now: dependencies.clock.now(),
+  })
+}
+
+export async function listContacts({
+  database,
+  user,
+  query,
+}: OwnerContext<{ query: { cursor?: string } }>): Promise<List<Contact>> {
+  const contacts = await selectContacts(database, user.id, {
+    afterId: query.cursor,
+    limit: PAGE_SIZE + 1,
+  })
+  const items = contacts.slice(0, PAGE_SIZE)
+  const lastItem = contacts.length > PAGE_SIZE ? items.at(-1) : undefined
+  return { items, nextCursor: lastItem?.id ?? null }
+}
+
+export async function createContact(
+  context: OwnerContext<{ body: ContactCreate }>,
+): Promise<Contact> {
+  const { database, dependencies, user, body } = context
+  if ((await countContacts(database, user.id)) >= MAX_CONTACTS_PER_ACCOUNT) {
+    throw new ApiError(
+      409,
+      "contact_limit_reached",
+      `The account has the maximum of ${MAX_CONTACTS_PER_ACCOUNT} contacts`,
+    )
+  }
+  await attachCardPhoto(context)
+
+  const now = dependencies.clock.now()
+  const contact = await insertContact(database, user.id, body, now)
+  if (!contact) {
+    throw new ApiError(409, "id_taken", `id ${body.id} is already in use`)
+  }
+  return contact
+}
+
+export async function updateContact(
+  context: OwnerContext<IdParams & { body: ContactUpdate }>,
+): Promise<Contact> {
+  const { database, user, params, body } = context
+  await attachCardPhoto(context)
+  const contact = await updateContactIfCurrent(
+    database,
+    user.id,
+    params.id,
+    body,
+  )
+  if (contact) return contact
+
+  const current = await findContact(database, user.id, params.id)
+  throw current ? new StaleWriteError(current) : new NotFoundError("Contact")
+}
+
+export async function deleteContact({
+  database,
+  user,
+  params,
+}: OwnerContext<IdParams>): Promise<void> {
+  const wasDeleted = await deleteContactRow(database, user.id, params.id)
+  if (!wasDeleted) throw new NotFoundError("Contact")
+}
