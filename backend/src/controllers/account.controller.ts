@@ -1,7 +1,7 @@
 import type { AppConfig } from "../dependencies.ts"
+import { closeAccount } from "../lib/account-deletion.ts"
 import { withTransaction } from "../lib/database.ts"
 import type { OwnerContext } from "../lib/route.ts"
-import { deleteOwnerSessions } from "../repositories/sessions.repository.ts"
 import {
   setDeletionRequestedAt,
   updateUser,
@@ -30,10 +30,9 @@ export async function requestAccountDeletion({
   dependencies: { pool, clock },
   user,
 }: OwnerContext): Promise<void> {
-  await withTransaction(pool, async (transaction) => {
-    await setDeletionRequestedAt(transaction, user.id, clock.now())
-    await deleteOwnerSessions(transaction, user.id)
-  })
+  await withTransaction(pool, (transaction) =>
+    closeAccount(transaction, user.id, clock.now()),
+  )
 }
 
 export async function restoreAccount({

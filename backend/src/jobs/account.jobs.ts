@@ -1,7 +1,13 @@
+import { purgeClosedAccounts } from "../lib/account-deletion.ts"
 import { deleteExpiredRows } from "../repositories/maintenance.repository.ts"
 import type { Job } from "./job.ts"
 
 export const accountJobs: Job[] = [
+  {
+    name: "purge-closed-accounts",
+    schedule: "10 * * * *",
+    run: purgeClosedAccounts,
+  },
   {
     name: "delete-expired-rows",
     schedule: "20 * * * *",

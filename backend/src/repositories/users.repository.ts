@@ -70,3 +70,48 @@ export async function setDeletionRequestedAt(
     ),
   )
 }
+
+export async function listUsersDueForDeletion(
+  database: Queryable,
+  cutoff: Date,
+): Promise<string[]> {
+  const { rows } = await database.query<{ id: string }>(
+    "SELECT id FROM users WHERE deletion_requested_at <= $1",
+    [cutoff],
+  )
+  return rows.map(({ id }) => id)
+}
+
+/** Returns false if the user was restored, or another process has the lock. */
+export async function lockUserDueForDeletion(
+  transaction: Queryable,
+  userId: string,
+  cutoff: Date,
+): Promise<boolean> {
+  const { rowCount } = await transaction.query(
+    `SELECT FROM users WHERE id = $1 AND deletion_requested_at <= $2
+     FOR NO KEY UPDATE SKIP LOCKED`,
+    [userId, cutoff],
+  )
+  return rowCount === 1
+}
+
+/** Every table with account data cascades from this row. */
+export async function deleteUser(
+  database: Queryable,
+  userId: string,
+): Promise<void> {
+  await database.query("DELETE FROM users WHERE id = $1", [userId])
+}
+
+export async function listOpenAccountsByPhone(
+  database: Queryable,
+  phone: string,
+): Promise<Account[]> {
+  const { rows } = await database.query<Account>(
+    `SELECT ${USER_COLUMNS} FROM users
+     WHERE phone = $1 AND deletion_requested_at IS NULL`,
+    [phone],
+  )
+  return rows
+}

@@ -2,6 +2,7 @@ import { Router } from "express"
 import type { Dependencies } from "../dependencies.ts"
 import { createErrorHandler } from "../middleware/error-handler.ts"
 import { sendErrorPage } from "../pages/error-page.tsx"
+import { createAccountPageRouter } from "./account-pages.routes.ts"
 import { createEnquiryPageRouter } from "./enquiry-pages.routes.ts"
 import { createMenuPageRouter } from "./menu-pages.routes.ts"
 import { createProfilePageRouter } from "./profile-pages.routes.ts"
@@ -12,6 +13,7 @@ export function createPageRouter(dependencies: Dependencies): Router {
     createProfilePageRouter(dependencies),
     createEnquiryPageRouter(dependencies),
     createMenuPageRouter(dependencies),
+    createAccountPageRouter(dependencies),
     createErrorHandler(dependencies.logger, sendErrorPage),
   )
 }
