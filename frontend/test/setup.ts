@@ -1,6 +1,7 @@
 import { format } from "node:util"
 import { notifyManager } from "@tanstack/react-query"
 import { act, configure } from "@testing-library/react-native"
+import { Platform } from "react-native"
 
 jest.mock(
   "react-native-safe-area-context",
@@ -25,6 +26,17 @@ jest.mock("expo-font", () => ({
   ...jest.requireActual("expo-font"),
   isLoaded: () => true,
 }))
+
+// A toast hides itself from a timer, also outside act().
+jest.mock("react-native-toast-message", () => {
+  const library = jest.requireActual("react-native-toast-message")
+  const { show } = library.default
+  library.default.show = (options) => show({ ...options, autoHide: false })
+  return library
+})
+
+// React Native's own switch, which makes Animated finish at once.
+jest.spyOn(Platform, "isDisableAnimations", "get").mockReturnValue(true)
 
 configure({ asyncUtilTimeout: 10_000 })
 
