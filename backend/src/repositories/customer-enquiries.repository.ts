@@ -72,8 +72,7 @@ export async function findCustomerEnquiry(
        profiles.slug AS "profileSlug"
      FROM enquiries
      JOIN users ON users.id = enquiries.owner_id
-     LEFT JOIN profiles ON profiles.id = enquiries.profile_id
-       AND profiles.published
+     LEFT JOIN visible_profiles AS profiles ON profiles.id = enquiries.profile_id
      WHERE enquiries.access_token = $1 AND users.deletion_requested_at IS NULL`,
     [accessToken],
   )
