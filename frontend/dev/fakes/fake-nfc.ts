@@ -30,8 +30,10 @@ type FieldEvent = FakeTag | NfcSessionFailure
 /** Behaves like Android unless `hasSystemSheet` is set. */
 export class FakeNfc implements NfcAdapter {
   hasSystemSheet = false
-  availability: NfcAvailability = "enabled"
   settingsOpenCount = 0
+  private readonly availabilityStore = createStore<NfcAvailability>(
+    () => "enabled",
+  )
   /** Holds the waiting session's resolver, or null when none is waiting. */
   readonly sessionStore = createStore<{
     resolve: ((event: FieldEvent) => void) | null
@@ -41,7 +43,13 @@ export class FakeNfc implements NfcAdapter {
     return this.sessionStore.getState().resolve !== null
   }
 
-  getAvailability = async () => this.availability
+  getAvailability = async () => this.availabilityStore.getState()
+
+  setAvailability = (availability: NfcAvailability) =>
+    this.availabilityStore.setState(availability)
+
+  subscribeToAvailability = (listener: (value: NfcAvailability) => void) =>
+    this.availabilityStore.subscribe((availability) => listener(availability))
 
   openSettings = async () => {
     this.settingsOpenCount += 1

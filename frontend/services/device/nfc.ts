@@ -2,10 +2,15 @@ import { Platform } from "react-native"
 import NfcManager, {
   NfcAdapter as ReaderFlag,
   NfcError,
+  NfcEvents,
   NfcTech,
 } from "react-native-nfc-manager"
 import { createTagConnection } from "./nfc-tag-connection"
-import type { NfcAdapter, NfcSessionFailure } from "./types/nfc"
+import type {
+  NfcAdapter,
+  NfcAvailability,
+  NfcSessionFailure,
+} from "./types/nfc"
 
 /** Android would wait for a tag indefinitely. */
 const TAG_TIMEOUT_MS = 30_000
@@ -23,12 +28,26 @@ export function createNfcAdapter(): NfcAdapter {
   // The library allows one session, and takes 1 s to release it on Android.
   let previousRelease = Promise.resolve()
 
+  // The library holds one listener for each event.
+  const listeners = new Set<(availability: NfcAvailability) => void>()
+  NfcManager.setEventListener(NfcEvents.StateChanged, ({ state }) => {
+    const availability = state === "on" ? "enabled" : "disabled"
+    listeners.forEach((listener) => listener(availability))
+  })
+
   return {
     hasSystemSheet: Platform.OS === "ios",
 
     async getAvailability() {
       if (!(await NfcManager.isSupported())) return "unsupported"
+      // Starting also begins the StateChanged events. It is idempotent.
+      await NfcManager.start()
       return (await NfcManager.isEnabled()) ? "enabled" : "disabled"
+    },
+
+    subscribeToAvailability(listener) {
+      listeners.add(listener)
+      return () => void listeners.delete(listener)
     },
 
     async openSettings() {

@@ -1,3 +1,5 @@
+import type { Unsubscribe } from "./system"
+
 export type NfcAvailability = "unsupported" | "disabled" | "enabled"
 
 export type NdefRecord = {
@@ -37,6 +39,10 @@ export type NfcAdapter = {
   /** False on Android, where the app shows its own waiting sheet. */
   hasSystemSheet: boolean
   getAvailability: () => Promise<NfcAvailability>
+  /** Android's quick settings switch NFC without leaving the app. */
+  subscribeToAvailability: (
+    listener: (availability: NfcAvailability) => void,
+  ) => Unsubscribe
   openSettings: () => Promise<void>
   /** Waits for a tag, runs `operation` on it and releases it. Never rejects. */
   runSession: <Value>(
