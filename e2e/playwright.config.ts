@@ -24,6 +24,7 @@ export default defineConfig<AppOptions>({
     actionTimeout: 20_000,
     viewport: LARGE_PHONE,
     hasTouch: true,
+    contextOptions: { reducedMotion: "reduce" },
     // The server does not count taps from a headless browser's User-Agent.
     userAgent:
       "Mozilla/5.0 (Linux; Android 14; Pixel 8) AppleWebKit/537.36 (KHTML, like Gecko) Chrome/126.0.0.0 Mobile Safari/537.36",
