@@ -24,12 +24,20 @@ figcaption{display:flex;align-items:center;justify-content:space-between;padding
 `
 
 // Pinching is the browser's own zoom. A tap enlarges one page inside its frame
-// and scrolls so that the tapped point stays under the finger.
+// and scrolls so that the tapped point stays under the finger. Either loads
+// the large size.
 const SCRIPT = `
 for (const figure of document.querySelectorAll("figure")) {
   const viewport = figure.querySelector(".menu-viewport")
   const button = figure.querySelector("button")
+  const image = figure.querySelector("img")
+  function loadLargeImage() {
+    if (!image.src.endsWith(image.dataset.largeSrc)) {
+      image.src = image.dataset.largeSrc
+    }
+  }
   function toggleZoom(x, y) {
+    loadLargeImage()
     const height = viewport.offsetHeight
     const isZoomed = viewport.classList.toggle("zoomed")
     viewport.style.height = isZoomed ? height + "px" : ""
@@ -40,6 +48,9 @@ for (const figure of document.querySelectorAll("figure")) {
     toggleZoom(event.offsetX, event.offsetY),
   )
   button.addEventListener("click", () => toggleZoom(0, 0))
+  visualViewport.addEventListener("resize", () => {
+    if (visualViewport.scale > 1) loadLargeImage()
+  })
 }
 `
 
@@ -52,7 +63,8 @@ function MenuPhoto({ file, index, photoCount }: MenuPhotoProps) {
     <figure>
       <div className="menu-viewport" tabIndex={0}>
         <img
-          src={getMediaPath(file.key, "large")}
+          src={getMediaPath(file.key, "medium")}
+          data-large-src={getMediaPath(file.key, "large")}
           alt={label}
           width={file.width ?? undefined}
           height={file.height ?? undefined}

@@ -8,8 +8,7 @@ import type {
 type MenuKey = { id: string; ownerId: string }
 
 const MENU_COLUMNS = `id, name, media_keys AS "mediaKeys",
-  CASE (SELECT content_type FROM media WHERE key = media_keys[1])
-    WHEN 'application/pdf' THEN 'pdf' ELSE 'photos' END AS format,
+  CASE WHEN media_keys[1] LIKE '%.pdf' THEN 'pdf' ELSE 'photos' END AS format,
   updated_at AS "updatedAt"`
 
 export async function listMenus(
@@ -81,7 +80,6 @@ export async function deleteMenu(
 
 export type MenuFile = {
   key: string
-  contentType: string
   width: number | null
   height: number | null
 }
@@ -95,9 +93,10 @@ export async function findVisibleMenu(
 ): Promise<VisibleMenu | undefined> {
   const { rows } = await database.query<VisibleMenu>(
     `SELECT name, (
-       SELECT json_agg(json_build_object('key', key,
-         'contentType', content_type, 'width', width, 'height', height
-       ) ORDER BY array_position(media_keys, key))
+       SELECT json_agg(
+         json_build_object('key', key, 'width', width, 'height', height)
+         ORDER BY array_position(media_keys, key)
+       )
        FROM media WHERE key = ANY (media_keys)
      ) AS files
      FROM menus

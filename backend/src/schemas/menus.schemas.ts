@@ -4,6 +4,7 @@ import {
   MENU_NAME_MAX_LENGTH,
 } from "../rules/card-limits.ts"
 import { createTextSchema, timestampSchema } from "./common.schemas.ts"
+import { mediaKeySchema } from "./media.schemas.ts"
 
 export const menuSchema = z
   .object({
@@ -19,7 +20,7 @@ export type Menu = z.output<typeof menuSchema>
 const menuFieldsSchema = z.object({
   name: createTextSchema({ maxLength: MENU_NAME_MAX_LENGTH, isRequired: true }),
   mediaKeys: z
-    .array(z.string())
+    .array(mediaKeySchema)
     .min(1, "required")
     .max(MENU_MAX_PHOTO_COUNT)
     .meta({ description: "One PDF, or photos in display order." }),

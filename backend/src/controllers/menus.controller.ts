@@ -1,0 +1,90 @@
+import pg from "pg"
+import {
+  ApiError,
+  NotFoundError,
+  StaleWriteError,
+  ValidationError,
+} from "../lib/errors.ts"
+import { attachMedia } from "../lib/media-attachment.ts"
+import type { OwnerContext } from "../lib/route.ts"
+import {
+  deleteMenu,
+  insertMenu,
+  listMenus,
+  lockMenu,
+  saveMenu,
+} from "../repositories/menus.repository.ts"
+import { getMediaKind } from "../rules/media.ts"
+import type { IdParams, List } from "../schemas/common.schemas.ts"
+import type {
+  Menu,
+  MenuCreation,
+  MenuUpdate,
+} from "../schemas/menus.schemas.ts"
+
+const FOREIGN_KEY_VIOLATION_SQLSTATE = "23503"
+
+async function attachMenuFiles(
+  { database, dependencies, user }: OwnerContext,
+  keys: string[],
+): Promise<void> {
+  const hasPdf = keys.some((key) => getMediaKind(key) === "pdf")
+  if ((hasPdf && keys.length > 1) || new Set(keys).size < keys.length) {
+    throw new ValidationError({ mediaKeys: "invalid_menu_files" })
+  }
+  await attachMedia(database, {
+    ownerId: user.id,
+    keys,
+    field: "mediaKeys",
+    now: dependencies.clock.now(),
+  })
+}
+
+export async function getMenus({
+  database,
+  user,
+}: OwnerContext): Promise<List<Menu>> {
+  return { items: await listMenus(database, user.id), nextCursor: null }
+}
+
+export async function createMenu(
+  context: OwnerContext<{ body: MenuCreation }>,
+): Promise<Menu> {
+  const { database, user, body } = context
+  await attachMenuFiles(context, body.mediaKeys)
+  return insertMenu(database, user.id, body)
+}
+
+export async function updateMenu(
+  context: OwnerContext<{ params: IdParams; body: MenuUpdate }>,
+): Promise<Menu> {
+  const { database, user, params, body } = context
+  const menuKey = { id: params.id, ownerId: user.id }
+
+  const menu = await saveMenu(database, menuKey, body)
+  if (!menu) {
+    const current = await lockMenu(database, menuKey)
+    throw current ? new StaleWriteError(current) : new NotFoundError("Menu")
+  }
+  if (body.mediaKeys) await attachMenuFiles(context, body.mediaKeys)
+  return menu
+}
+
+export async function removeMenu({
+  database,
+  user,
+  params,
+}: OwnerContext<{ params: IdParams }>): Promise<void> {
+  const isDeleted = await deleteMenu(database, {
+    id: params.id,
+    ownerId: user.id,
+  }).catch((error: unknown) => {
+    const isInUse =
+      error instanceof pg.DatabaseError &&
+      error.code === FOREIGN_KEY_VIOLATION_SQLSTATE
+    throw isInUse
+      ? new ApiError(409, "menu_in_use", "A card uses this menu")
+      : error
+  })
+  if (!isDeleted) throw new NotFoundError("Menu")
+}
