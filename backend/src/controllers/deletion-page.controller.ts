@@ -1,5 +1,6 @@
 import type { Request, Response } from "express"
 import type { Dependencies } from "../dependencies.ts"
+import { getClientNetwork } from "../lib/client-network.ts"
 import { consumeRateLimit } from "../lib/rate-limit.ts"
 import { deletionPage, deletionRequestedPage } from "../pages/deletion-page.tsx"
 import { sendPage } from "../pages/kit/send-page.ts"
@@ -34,7 +35,7 @@ export async function submitDeletionRequest(
     sendPage(response, deletionPage, { invalidPhone: typedPhone }, 400)
     return
   }
-  await consumeRateLimit(pool, ADDRESS_LIMIT, request.ip ?? "")
+  await consumeRateLimit(pool, ADDRESS_LIMIT, getClientNetwork(request))
   await consumeRateLimit(pool, PHONE_LIMIT, phone.value)
 
   for (const { id, language } of await listOpenAccountsByPhone(
