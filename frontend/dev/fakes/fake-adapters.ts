@@ -12,6 +12,7 @@ import {
   FakeBackgroundTask,
   FakeLocalNotifications,
 } from "./fake-notifications"
+import { createFakePushGateway } from "./fake-push-gateway"
 import {
   FakeBiometrics,
   FakeScreenPrivacy,
@@ -36,7 +37,7 @@ export type FakeAdapters = ReturnType<typeof createFakeAdapters>
 export function createFakeAdapters() {
   const appState = new FakeAppState()
 
-  return {
+  const adapters = {
     apiUrl: "https://api.tapsetu.test",
     appState,
     backgroundTask: new FakeBackgroundTask(),
@@ -61,5 +62,9 @@ export function createFakeAdapters() {
     signInBrowser: new FakeSignInBrowser(),
     textRecognition: new FakeTextRecognition(),
     viewCapture: new FakeViewCapture(),
+  }
+  return {
+    ...adapters,
+    push: createFakePushGateway(adapters),
   } satisfies Adapters
 }

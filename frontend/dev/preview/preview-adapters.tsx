@@ -1,6 +1,8 @@
 import type { PropsWithChildren } from "react"
 import { AppRegistry, Platform } from "react-native"
+import type { Adapters } from "@/services/device/adapters"
 import { getApiUrl } from "@/services/device/api-url"
+import { createFeedPushGateway } from "@/services/push/feed-push-gateway"
 import { createFakeAdapters, type FakeAdapters } from "../fakes/fake-adapters"
 import { bindToBrowser } from "./browser-bindings"
 import { promptForBiometric, promptForTestLogin } from "./preview-prompts"
@@ -14,7 +16,7 @@ declare global {
 }
 
 /** The fakes, with on-screen controls drawn over the registered app. */
-export function createPreviewAdapters(): FakeAdapters {
+export function createPreviewAdapters(): Adapters {
   const adapters = createFakeAdapters()
   adapters.signInBrowser.authorize = promptForTestLogin
   adapters.biometrics.answerPrompt = promptForBiometric
@@ -32,5 +34,8 @@ export function createPreviewAdapters(): FakeAdapters {
   }
   AppRegistry.setWrapperComponentProvider(() => SystemUiWrapper)
   globalThis.tapsetuFakes = adapters
-  return adapters
+
+  // The feed needs no hardware, so the preview uses the production gateway.
+  const http = { baseUrl: adapters.apiUrl, fetch }
+  return { ...adapters, push: createFeedPushGateway(adapters, http) }
 }

@@ -1,3 +1,5 @@
+import { EnquiryDetailScreen } from "@/screens/enquiries/enquiry-detail-screen"
+import { NotificationsScreen } from "@/screens/notifications/notifications-screen"
 import type { ScreenMap } from "../screen-map"
 
 export type EnquiryRouteParams = {
@@ -5,4 +7,7 @@ export type EnquiryRouteParams = {
   Notifications: undefined
 }
 
-export const enquiryScreens: ScreenMap<EnquiryRouteParams> = {}
+export const enquiryScreens: ScreenMap<EnquiryRouteParams> = {
+  EnquiryDetail: EnquiryDetailScreen,
+  Notifications: NotificationsScreen,
+}

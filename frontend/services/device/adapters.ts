@@ -1,3 +1,4 @@
+import type { PushGateway } from "@/services/push/push-gateway"
 import type { CameraAdapter } from "./types/camera"
 import type {
   DocumentPickerAdapter,
@@ -50,6 +51,7 @@ export type Adapters = {
   network: NetworkAdapter
   nfc: NfcAdapter
   photoPicker: PhotoPickerAdapter
+  push: PushGateway
   randomIds: RandomIdsAdapter
   screenPrivacy: ScreenPrivacyAdapter
   /** The keychain or keystore, for small secrets. Keys match `[\w.-]+`. */

@@ -1,6 +1,7 @@
 import { setStringAsync } from "expo-clipboard"
 import { randomUUID } from "expo-crypto"
 import { getLocales } from "expo-localization"
+import { createFeedPushGateway } from "@/services/push/feed-push-gateway"
 import type { Adapters } from "./adapters"
 import { getApiUrl } from "./api-url"
 import { createAppStateAdapter } from "./app-state"
@@ -26,7 +27,7 @@ import { createViewCaptureAdapter } from "./view-capture"
 
 /** Call once, while the bundle loads. */
 export function createDeviceAdapters(): Adapters {
-  return {
+  const adapters: Omit<Adapters, "push"> = {
     apiUrl: getApiUrl(),
     appState: createAppStateAdapter(),
     backgroundTask: createBackgroundTaskAdapter(),
@@ -59,4 +60,6 @@ export function createDeviceAdapters(): Adapters {
     textRecognition: createTextRecognitionAdapter(),
     viewCapture: createViewCaptureAdapter(),
   }
+  const http = { baseUrl: adapters.apiUrl, fetch }
+  return { ...adapters, push: createFeedPushGateway(adapters, http) }
 }

@@ -1,0 +1,73 @@
+import { useEffect, useRef, useState } from "react"
+import { useTranslation } from "react-i18next"
+import type { ScrollView } from "react-native"
+
+import { QueryState } from "@/components/query-state"
+import { Screen } from "@/components/screen"
+import { Skeleton } from "@/components/skeleton"
+import type { ScreenProps } from "@/navigation/route-params"
+import { useIsOffline } from "@/services/api/data-context"
+import { useEnquiry, useMarkEnquiryRead } from "@/services/api/enquiries"
+
+import { CustomerSummary } from "./customer-summary"
+import { EnquiryThread } from "./enquiry-thread"
+import { ForwardReplySheet } from "./forward-reply-sheet"
+import { ReplyComposer } from "./reply-composer"
+
+function DetailSkeleton() {
+  return (
+    <>
+      <Skeleton className="h-52 rounded-card" />
+      <Skeleton className="h-24 w-4/5 rounded-card" />
+    </>
+  )
+}
+
+export function EnquiryDetailScreen({ route }: ScreenProps<"EnquiryDetail">) {
+  const { enquiryId } = route.params
+  const { t } = useTranslation()
+  const query = useEnquiry(enquiryId)
+  const scrollRef = useRef<ScrollView>(null)
+  const [forwardedText, setForwardedText] = useState<string | null>(null)
+
+  const { mutate: markRead } = useMarkEnquiryRead(enquiryId)
+  const isOffline = useIsOffline()
+  const isUnread = query.data?.readAt === null
+  useEffect(() => {
+    if (isUnread && !isOffline) markRead()
+  }, [isUnread, isOffline, markRead])
+
+  function handleReplied(replyText: string) {
+    scrollRef.current?.scrollToEnd()
+    setForwardedText(replyText)
+  }
+
+  return (
+    <Screen
+      title={t("enquiries.detail.title")}
+      scrollRef={scrollRef}
+      onRefresh={() => query.refetch()}
+      footer={
+        query.data && (
+          <ReplyComposer enquiryId={enquiryId} onReplied={handleReplied} />
+        )
+      }
+    >
+      <QueryState query={query} skeleton={<DetailSkeleton />}>
+        {(enquiry) => (
+          <>
+            <CustomerSummary enquiry={enquiry} />
+            <EnquiryThread enquiry={enquiry} onForward={setForwardedText} />
+            {forwardedText && (
+              <ForwardReplySheet
+                enquiry={enquiry}
+                replyText={forwardedText}
+                onClose={() => setForwardedText(null)}
+              />
+            )}
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  )
+}
