@@ -1,5 +1,6 @@
 import type { Request, Response } from "express"
 import type { Dependencies } from "../dependencies.ts"
+import { getClientNetwork } from "../lib/client-network.ts"
 import { withTransaction } from "../lib/database.ts"
 import { RateLimitError, ValidationError } from "../lib/errors.ts"
 import { parseInput } from "../lib/validation.ts"
@@ -80,7 +81,7 @@ export async function receiveEnquiryForm(
     }
     const accessToken = await withTransaction(pool, (transaction) =>
       submitEnquiry(transaction, enquiry, {
-        ipAddress: request.ip ?? "",
+        clientNetwork: getClientNetwork(request),
         now: clock.now(),
       }),
     )

@@ -47,10 +47,10 @@ async function enforceSenderLimit(
 export async function submitEnquiry(
   transaction: Queryable,
   enquiry: NewEnquiry,
-  { ipAddress, now }: { ipAddress: string; now: Date },
+  { clientNetwork, now }: { clientNetwork: string; now: Date },
 ): Promise<string> {
   await enforceSenderLimit(transaction, enquiry, now)
-  await consumeRateLimit(transaction, IP_ADDRESS_LIMIT, ipAddress)
+  await consumeRateLimit(transaction, IP_ADDRESS_LIMIT, clientNetwork)
 
   const { id, accessToken } = await insertEnquiry(transaction, enquiry, now)
   const { ownerId, name: customerName, profileName } = enquiry

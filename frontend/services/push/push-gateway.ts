@@ -13,5 +13,5 @@ export type PushGateway = {
   unregister: () => Promise<void>
   /** Calls `listener` once for each message that the preferences allow. */
   onMessage: (listener: (message: PushMessage) => void) => Unsubscribe
-  setPrefs: (preferences: NotificationPreferences) => void
+  setPrefs: (preferences: Partial<NotificationPreferences>) => void
 }
