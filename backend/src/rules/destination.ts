@@ -61,7 +61,7 @@ function toLinkDestination(
   }
 }
 
-function readUpiPayee(text: string): RuleResult<UpiPayee> {
+function parseUpiIdOrLink(text: string): RuleResult<UpiPayee> {
   if (isUpiLink(text)) return parseUpiLink(text)
   const upiId = normalizeUpiId(text)
   if (!upiId.ok) return upiId
@@ -72,7 +72,7 @@ function readUpiPayee(text: string): RuleResult<UpiPayee> {
 }
 
 function normalizeUpiDestination(input: DestinationInput): DestinationResult {
-  const payee = readUpiPayee(input.destValue ?? "")
+  const payee = parseUpiIdOrLink(input.destValue ?? "")
   if (!payee.ok) return { ...payee, field: "destValue" }
 
   const payeeName = normalizeText(

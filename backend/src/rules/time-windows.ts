@@ -33,7 +33,9 @@ type TimeWindowError = {
 type TimeWindowsResult =
   { ok: true; value: TimeWindow[] } | (TimeWindowError & { index: number })
 
-export function isEndingNextDay(period: WeeklyPeriod): boolean {
+export function isEndingNextDay(
+  period: Omit<WeeklyPeriod, "weekdays">,
+): boolean {
   return period.endMinute <= period.startMinute
 }
 

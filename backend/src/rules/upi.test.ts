@@ -1,6 +1,11 @@
 import fc from "fast-check"
 import { describe, expect, it } from "vitest"
-import { buildUpiLink, normalizeUpiId, parseUpiLink } from "./upi.ts"
+import {
+  buildUpiLink,
+  normalizeUpiId,
+  parseUpiLink,
+  readUpiPayee,
+} from "./upi.ts"
 
 describe("normalizeUpiId", () => {
   it.each([
@@ -90,5 +95,13 @@ describe("parseUpiLink", () => {
       }),
       { seed: 1 },
     )
+  })
+})
+
+describe("readUpiPayee", () => {
+  it("reads the payee of an expiring QR", () => {
+    const payee = readUpiPayee("upi://pay?pa=shop@okbank&QRexpire=2027-01-11")
+
+    expect(payee).toMatchObject({ upiId: "shop@okbank" })
   })
 })

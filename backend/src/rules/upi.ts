@@ -22,10 +22,12 @@ const OMITTED_PARAMETER_NAMES = [
   "sign",
 ]
 
+type UpiParameter = [name: string, value: string]
+
 export type UpiPayee = {
   upiId: string
   payeeName: string
-  merchantParameters: [name: string, value: string][]
+  merchantParameters: UpiParameter[]
 }
 
 type UpiIdError = "required" | "upi_id_missing_handle" | "invalid_upi_id"
@@ -61,13 +63,9 @@ export function isUpiLink(text: string): boolean {
   return UPI_SCHEME_PATTERN.test(trimPadding(text))
 }
 
-/**
- * Reads a stored UPI link or the content of a payment QR, without any fixed
- * amount. `payeeName` is empty when the link has none.
- */
-export function parseUpiLink(
+function readParameters(
   input: string,
-): RuleResult<UpiPayee, PaymentQrError> {
+): RuleResult<UpiParameter[], PaymentQrError> {
   const text = trimPadding(input)
   if (text.startsWith(EMV_PREFIX)) return { ok: false, error: "payment_qr_emv" }
   if (!isUpiLink(text)) return { ok: false, error: "payment_qr_not_upi" }
@@ -76,39 +74,59 @@ export function parseUpiLink(
   }
   const query = PAYMENT_LINK_PATTERN.exec(text)?.[1]
   if (query === undefined) return { ok: false, error: "payment_qr_not_payment" }
+  return { ok: true, value: [...new URLSearchParams(query)] }
+}
 
-  const parameters = [...new URLSearchParams(query)]
-  const listValues = (expectedName: string) =>
-    parameters
-      .filter(([name]) => name.toLowerCase() === expectedName)
-      .map(([, value]) => value.trim())
+function listValues(parameters: UpiParameter[], lowerCaseName: string) {
+  return parameters
+    .filter(([name]) => name.toLowerCase() === lowerCaseName)
+    .map(([, value]) => value.trim())
+}
 
+function toPayee(parameters: UpiParameter[]): UpiPayee | null {
   // Payment apps disagree on which of two pa values applies.
-  const upiIds = listValues("pa")
+  const upiIds = listValues(parameters, "pa")
   const upiId = normalizeUpiId(upiIds[0] ?? "")
-  if (!upiId.ok || upiIds.length > 1) {
-    return { ok: false, error: "payment_qr_invalid_id" }
-  }
-  if (listValues("qrexpire").some(Boolean)) {
-    return { ok: false, error: "payment_qr_expiring" }
-  }
-  if (listValues("cu").some((currency) => !/^(INR)?$/i.test(currency))) {
-    return { ok: false, error: "payment_qr_foreign_currency" }
-  }
+  if (!upiId.ok || upiIds.length > 1) return null
 
   return {
-    ok: true,
-    value: {
-      upiId: upiId.value,
-      payeeName: listValues("pn")[0] ?? "",
-      merchantParameters: parameters.filter(
-        ([name, value]) =>
-          /^\w+$/.test(name) &&
-          value !== "" &&
-          !OMITTED_PARAMETER_NAMES.includes(name.toLowerCase()),
-      ),
-    },
+    upiId: upiId.value,
+    payeeName: listValues(parameters, "pn")[0] ?? "",
+    merchantParameters: parameters.filter(
+      ([name, value]) =>
+        /^\w+$/.test(name) &&
+        value !== "" &&
+        !OMITTED_PARAMETER_NAMES.includes(name.toLowerCase()),
+    ),
   }
+}
+
+/** Reads whom a payment QR pays, even when a card could not use that QR. */
+export function readUpiPayee(input: string): UpiPayee | null {
+  const parameters = readParameters(input)
+  return parameters.ok ? toPayee(parameters.value) : null
+}
+
+/**
+ * Reads a stored UPI link or a payment QR that a card can use, without any
+ * fixed amount. `payeeName` is empty when the link has none.
+ */
+export function parseUpiLink(
+  input: string,
+): RuleResult<UpiPayee, PaymentQrError> {
+  const parameters = readParameters(input)
+  if (!parameters.ok) return parameters
+
+  const payee = toPayee(parameters.value)
+  if (!payee) return { ok: false, error: "payment_qr_invalid_id" }
+  if (listValues(parameters.value, "qrexpire").some(Boolean)) {
+    return { ok: false, error: "payment_qr_expiring" }
+  }
+  const currencies = listValues(parameters.value, "cu")
+  if (currencies.some((currency) => !/^(INR)?$/i.test(currency))) {
+    return { ok: false, error: "payment_qr_foreign_currency" }
+  }
+  return { ok: true, value: payee }
 }
 
 /**
@@ -116,7 +134,7 @@ export function parseUpiLink(
  * misread the %40 and "+" that URLSearchParams produces.
  */
 export function buildUpiLink(payee: UpiPayee): string {
-  const parameters: UpiPayee["merchantParameters"] = [
+  const parameters: UpiParameter[] = [
     ["pa", payee.upiId],
     ["pn", payee.payeeName],
     ...payee.merchantParameters,

@@ -1,3 +1,6 @@
+import { ActivateCardScreen } from "@/screens/activation/activate-card-screen"
+import { CardDetailScreen } from "@/screens/card-detail/card-detail-screen"
+import { CheckCardsScreen } from "@/screens/check-cards/check-cards-screen"
 import type { ScreenMap } from "../screen-map"
 
 export type CardRouteParams = {
@@ -6,4 +9,8 @@ export type CardRouteParams = {
   CheckCards: undefined
 }
 
-export const cardScreens: ScreenMap<CardRouteParams> = {}
+export const cardScreens: ScreenMap<CardRouteParams> = {
+  ActivateCard: ActivateCardScreen,
+  CardDetail: CardDetailScreen,
+  CheckCards: CheckCardsScreen,
+}

@@ -1,5 +1,4 @@
 import type { Destination } from "@rules/destination"
-import type { TimeWindow } from "@rules/time-windows"
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query"
 import {
   useRecordEdits,
@@ -7,20 +6,30 @@ import {
 } from "@/services/sync/synced-records"
 import { unwrapResponse, type Schemas } from "./client"
 import { useApiClient } from "./data-context"
+import { ApiError } from "./errors"
 import { queryKeys } from "./query-keys"
 
 export type Card = Schemas["Card"] & { isPending?: true }
 
-export type NewCard = Destination & {
-  code: string
-  name: string
-  timeWindows: TimeWindow[]
-}
+export type UnassignedCard = Schemas["UnassignedCard"]
+
+type NewCard = Destination & { code: string; name: string }
 
 /** The owner's cards with pending edits applied. */
 export function useCards() {
   const { records, error, refetch } = useSyncedRecords("cards")
   return { data: records, error, refetch }
+}
+
+/** Returns a function that reloads the cards with their taps and history. */
+export function useCardsRefresh() {
+  const queryClient = useQueryClient()
+  return () =>
+    Promise.all(
+      [queryKeys.cards, queryKeys.menus, queryKeys.allInsights].map(
+        (queryKey) => queryClient.invalidateQueries({ queryKey }),
+      ),
+    )
 }
 
 export function useCardHistory(cardId: string) {
@@ -50,8 +59,19 @@ export function useCardActivation() {
   const apiClient = useApiClient()
   const { storeServerRecord } = useRecordEdits("cards")
   return useMutation({
-    mutationFn: (body: NewCard) =>
-      unwrapResponse(apiClient.POST("/cards", { body })),
+    mutationFn: async (body: NewCard) => {
+      try {
+        return await unwrapResponse(apiClient.POST("/cards", { body }))
+      } catch (error) {
+        if (!(error instanceof ApiError && error.code === "owned_self"))
+          throw error
+        // An earlier attempt claimed the card, but its response was lost.
+        const { items } = await unwrapResponse(apiClient.GET("/cards"))
+        const card = items.find(({ code }) => code === body.code)
+        if (!card) throw error
+        return card
+      }
+    },
     onSuccess: (card) => storeServerRecord(card),
   })
 }

@@ -1,0 +1,68 @@
+import { findLiveTimeWindow } from "@rules/time-windows"
+import { useState } from "react"
+import { useTranslation } from "react-i18next"
+import { Button } from "@/components/button"
+import { Divider } from "@/components/divider"
+import { Surface } from "@/components/surface"
+import { useCurrentMinute } from "@/lib/use-current-minute"
+import { useFormatters } from "@/lib/use-formatters"
+import type { Card } from "@/services/api/cards"
+import { useMenus } from "@/services/api/menus"
+import { DestinationOverview } from "../destination/destination-overview"
+import { DestinationSheet } from "../destination/destination-sheet"
+import { MenuEditorSheet } from "../menus/menu-editor-sheet"
+
+export function DestinationPanel({ card }: { card: Card }) {
+  const { t } = useTranslation()
+  const { formatClockTime } = useFormatters()
+  const now = useCurrentMinute()
+  const menu = useMenus().data?.find(({ id }) => id === card.menuId)
+  const [openSheet, setOpenSheet] = useState<"destination" | "menu" | null>(
+    null,
+  )
+  const closeSheet = () => setOpenSheet(null)
+
+  const isServing = card.state === "active" && card.suspensionReason === null
+  const liveWindow = isServing && findLiveTimeWindow(card.timeWindows, now)
+
+  function getLabel(): string {
+    if (!isServing) return t("cardDetail.opensWhenResumed")
+    return liveWindow ? t("cardDetail.otherTimes") : t("cardDetail.opens")
+  }
+
+  return (
+    <Surface className="gap-3">
+      {liveWindow && (
+        <>
+          <DestinationOverview
+            label={t("cardDetail.opensNow", {
+              time: formatClockTime(liveWindow.endMinute),
+            })}
+            destination={liveWindow}
+          />
+          <Divider />
+        </>
+      )}
+      <DestinationOverview label={getLabel()} destination={card} />
+      <Button
+        label={t("destination.change")}
+        onPress={() => setOpenSheet("destination")}
+      />
+      {menu && (
+        <Button
+          label={t("menus.replaceFiles")}
+          icon="cloud-upload-outline"
+          variant="secondary"
+          size="small"
+          onPress={() => setOpenSheet("menu")}
+        />
+      )}
+      {openSheet === "destination" && (
+        <DestinationSheet cards={[card]} onClose={closeSheet} />
+      )}
+      {openSheet === "menu" && (
+        <MenuEditorSheet menu={menu} onClose={closeSheet} />
+      )}
+    </Surface>
+  )
+}

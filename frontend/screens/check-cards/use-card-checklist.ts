@@ -1,0 +1,37 @@
+import { useState } from "react"
+import { checkScannedQr, type CardCheck } from "@/lib/card-check"
+import { useAdapters } from "@/providers/adapters-provider"
+import { useCurrentUser } from "@/services/api/account"
+import type { Card } from "@/services/api/cards"
+
+function isWarning({ kind }: CardCheck<Card>): boolean {
+  return kind !== "own_card" && kind !== "own_upi"
+}
+
+/** Stores only what was scanned, so results follow changes to `cards`. */
+export function useCardChecklist(cards: Card[]) {
+  const { publicBaseUrl } = useCurrentUser()
+  const { haptics } = useAdapters()
+  const [scannedTexts, setScannedTexts] = useState<string[]>([])
+
+  const checkText = (text: string) => checkScannedQr(text, cards, publicBaseUrl)
+  const checks = scannedTexts.map(checkText)
+
+  return {
+    latestCheck: checks.at(-1),
+    checkedIds: new Set(
+      checks.flatMap((check) =>
+        check.kind === "own_card" ? check.card.id : [],
+      ),
+    ),
+    warningCount: checks.filter(isWarning).length,
+    recordScan(text: string) {
+      haptics.play(isWarning(checkText(text)) ? "error" : "success")
+      setScannedTexts((texts) => [
+        ...texts.filter((other) => other !== text),
+        text,
+      ])
+    },
+    restart: () => setScannedTexts([]),
+  }
+}

@@ -1,0 +1,85 @@
+import { isSameDestination, type Destination } from "@rules/destination"
+import { FormProvider, useForm } from "react-hook-form"
+import { useTranslation } from "react-i18next"
+import { BottomSheet } from "@/components/bottom-sheet"
+import { Button } from "@/components/button"
+import { useConfirmDiscard } from "@/components/discard-guard"
+import { Notice } from "@/components/notice"
+import { useCurrentUser } from "@/services/api/account"
+import type { Card } from "@/services/api/cards"
+import { useCardEdits } from "../cards/use-card-edits"
+import { DestinationFields } from "./destination-fields"
+import {
+  hasTypedChanges,
+  toDestinationFormValues,
+  validateDestinationForm,
+  type DestinationFormValues,
+} from "./destination-form"
+
+type DestinationSheetProps = {
+  cards: Card[]
+  onSaved?: () => void
+  onClose: () => void
+}
+
+export function DestinationSheet({
+  cards,
+  onSaved,
+  onClose,
+}: DestinationSheetProps) {
+  const { t } = useTranslation()
+  const { phone, publicBaseUrl } = useCurrentUser()
+  const { changeDestinations } = useCardEdits()
+  const confirmDiscard = useConfirmDiscard()
+  const form = useForm<DestinationFormValues, unknown, Destination>({
+    defaultValues: toDestinationFormValues(cards[0], phone),
+    resolver: (values) => {
+      const { destination, errors } = validateDestinationForm(
+        values,
+        publicBaseUrl,
+      )
+      return destination
+        ? { values: destination, errors: {} }
+        : { values: {}, errors }
+    },
+  })
+  const { dirtyFields, isSubmitting } = form.formState
+
+  const save = form.handleSubmit(async (destination) => {
+    const changedCards = cards.filter(
+      (card) => !isSameDestination(card, destination),
+    )
+    if (changedCards.length > 0) {
+      const message = t("destination.changed", { count: changedCards.length })
+      if (!(await changeDestinations(changedCards, destination, message)))
+        return
+    }
+    onSaved?.()
+    onClose()
+  })
+
+  async function requestClose() {
+    if (!hasTypedChanges(dirtyFields) || (await confirmDiscard())) onClose()
+  }
+
+  return (
+    <BottomSheet
+      isVisible
+      onClose={requestClose}
+      title={t("destination.question", { count: cards.length })}
+      footer={
+        <Button label={t("common.save")} onPress={save} isBusy={isSubmitting} />
+      }
+    >
+      <FormProvider {...form}>
+        <DestinationFields />
+      </FormProvider>
+      {cards.some((card) => card.timeWindows.length > 0) && (
+        <Notice
+          icon="time-outline"
+          message={t("destination.timeWindowsKept")}
+        />
+      )}
+    </BottomSheet>
+  )
+}
