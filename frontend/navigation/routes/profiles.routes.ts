@@ -1,3 +1,8 @@
+import { ProfileEditorScreen } from "@/screens/profiles/editor/profile-editor-screen"
+import { ProfilePreviewScreen } from "@/screens/profiles/profile-preview-screen"
+import { ShareProfileScreen } from "@/screens/profiles/share-profile-screen"
+import { ShowModeScreen } from "@/screens/profiles/show-mode-screen"
+
 import type { ScreenMap } from "../screen-map"
 
 export type ProfileRouteParams = {
@@ -7,4 +12,9 @@ export type ProfileRouteParams = {
   ShowMode: { profileId: string }
 }
 
-export const profileScreens: ScreenMap<ProfileRouteParams> = {}
+export const profileScreens: ScreenMap<ProfileRouteParams> = {
+  ProfileEditor: ProfileEditorScreen,
+  ProfilePreview: ProfilePreviewScreen,
+  ShareProfile: ShareProfileScreen,
+  ShowMode: ShowModeScreen,
+}
