@@ -6,6 +6,7 @@ import { ToastHost } from "@/components/toast"
 import { LINKING } from "@/navigation/linking"
 import { RootNavigator } from "@/navigation/root-navigator"
 import { AppProviders, type AppDependencies } from "@/providers/app-providers"
+import { AppLockGate } from "@/screens/app-lock/app-lock-gate"
 import { useNavigationTheme } from "@/theme/use-navigation-theme"
 
 export function AppRoot({ adapters, http }: AppDependencies) {
@@ -19,11 +20,13 @@ export function AppRoot({ adapters, http }: AppDependencies) {
         linking={LINKING}
         onReady={hideSplashScreen}
       >
-        <OverlayHost>
-          <RootNavigator />
-        </OverlayHost>
+        <AppLockGate>
+          <OverlayHost>
+            <RootNavigator />
+          </OverlayHost>
+          <ToastHost />
+        </AppLockGate>
       </NavigationContainer>
-      <ToastHost />
     </AppProviders>
   )
 }

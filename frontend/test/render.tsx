@@ -8,6 +8,7 @@ import { OverlayHost } from "@/components/overlay-host"
 import { ToastHost } from "@/components/toast"
 import { createFakeAdapters } from "@/dev/fakes/fake-adapters"
 import { AppProviders } from "@/providers/app-providers"
+import { AppLockGate } from "@/screens/app-lock/app-lock-gate"
 import { createFakeApi } from "./fake-api"
 import { buildUser, storeTestSession } from "./session"
 
@@ -54,19 +55,21 @@ export async function renderScreen(
         initialState={{ routes: [{ name: "Previous" }, { name, params }] }}
         onUnhandledAction={(action) => (unhandledRoute = action.payload)}
       >
-        <OverlayHost>
-          <Stack.Navigator screenOptions={{ headerShown: false }}>
-            {Object.entries(components).map(([routeName, component]) => (
-              <Stack.Screen
-                key={routeName}
-                name={routeName}
-                component={component}
-              />
-            ))}
-          </Stack.Navigator>
-        </OverlayHost>
+        <AppLockGate>
+          <OverlayHost>
+            <Stack.Navigator screenOptions={{ headerShown: false }}>
+              {Object.entries(components).map(([routeName, component]) => (
+                <Stack.Screen
+                  key={routeName}
+                  name={routeName}
+                  component={component}
+                />
+              ))}
+            </Stack.Navigator>
+          </OverlayHost>
+          <ToastHost />
+        </AppLockGate>
       </NavigationContainer>
-      <ToastHost />
     </AppProviders>,
   )
 
