@@ -1,16 +1,59 @@
 import type { Logger } from "pino"
+import type { AssistantRequest } from "../schemas/assistant.schemas.ts"
+import {
+  requestChatCompletion,
+  type ChatCompletionsConfig,
+} from "./chat-completions.ts"
 
-export type AssistantConfig = {
-  baseUrl: string
-  model: string
-  apiKey?: string
+export type AssistantConfig = ChatCompletionsConfig
+
+type AnswerRequest = AssistantRequest & {
+  /** The matching help article, with the owner's figures where it has any. */
+  reference: string
 }
 
-export type Assistant = { config?: AssistantConfig }
+export type Assistant = {
+  writeAnswer: (request: AnswerRequest) => Promise<string>
+}
 
+// Small models have short context windows.
+const HISTORY_MESSAGE_COUNT = 7
+
+function buildPrompt({ messages, language, reference }: AnswerRequest) {
+  const languageName = new Intl.DisplayNames("en", { type: "language" }).of(
+    language,
+  )
+  const instructions = [
+    "You answer questions about TapSetu, an app with which a shop owner in India manages NFC cards and QR standees.",
+    `Answer the last question in ${languageName}, briefly and in plain text without Markdown.`,
+    "Use only the facts and figures in the reference, and keep the button labels in “curly quotes” unchanged.",
+    "If the reference does not answer the question, say so and suggest raising a support request.",
+    `Reference:\n${reference}`,
+  ]
+  // Many chat templates refuse a conversation that the assistant starts.
+  const history = messages.slice(-HISTORY_MESSAGE_COUNT)
+  return [
+    { role: "system", content: instructions.join("\n") },
+    ...history
+      .slice(history.findIndex(({ role }) => role === "user"))
+      .map(({ role, text }) => ({ role, content: text })),
+  ]
+}
+
+/** Answers with the reference itself, unless a configured model rewrites it. */
 export function createAssistant(
   config: AssistantConfig | undefined,
-  _logger: Logger,
+  logger: Logger,
 ): Assistant {
-  return { config }
+  return {
+    async writeAnswer(request) {
+      if (!config) return request.reference
+      try {
+        return await requestChatCompletion(config, buildPrompt(request))
+      } catch (error) {
+        logger.warn({ err: error }, "chat completion failed")
+        return request.reference
+      }
+    },
+  }
 }

@@ -23,6 +23,12 @@ export const SUPPORT_TRANSCRIPT_MAX_LENGTH = 20_000
 export const MAX_SUPPORT_REQUESTS_PER_DAY = 20
 export const MAX_SUPPORT_REPLIES_PER_DAY = 100
 
-export const ASSISTANT_MESSAGE_MAX_LENGTH = 2_000
+export const ASSISTANT_QUESTION_CONSTRAINTS = {
+  maxLength: 1_000,
+  isRequired: true,
+  isMultiline: true,
+} satisfies TextConstraints
+
+export const ASSISTANT_ANSWER_MAX_LENGTH = 4_000
 export const ASSISTANT_MAX_MESSAGE_COUNT = 50
-export const MAX_ASSISTANT_QUESTIONS_PER_HOUR = 600
+export const MAX_ASSISTANT_QUESTIONS_PER_HOUR = 1_000

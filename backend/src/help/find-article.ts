@@ -1,0 +1,95 @@
+import { trainClassifier, type Example } from "./classifier.ts"
+import {
+  ARTICLE_IDS,
+  HELP_CONTENT,
+  type ArticleId,
+  type Concept,
+  type HelpContent,
+} from "./help-content.ts"
+import { createKeywordIndex, type ParsedQuestion } from "./keyword-index.ts"
+
+const MIN_PROBABILITY = 0.2
+
+// "Change" and "stop" are asked about anything. These concepts are not.
+const PRODUCT_CONCEPTS: Concept[] = [
+  "account",
+  "activate",
+  "app",
+  "brochure",
+  "card",
+  "contact",
+  "data",
+  "delivery",
+  "enquiry",
+  "export",
+  "fingerprint",
+  "insights",
+  "internet",
+  "language",
+  "link",
+  "membership",
+  "menu",
+  "message",
+  "nfc",
+  "notification",
+  "order",
+  "payment",
+  "profile",
+  "qr",
+  "release",
+  "renew",
+  "reply",
+  "review",
+  "scan",
+  "signOut",
+  "support",
+  "tag",
+  "tap",
+  "upi",
+  "visitingCard",
+]
+
+function isOffTopic({ concepts, unknownWordCount }: ParsedQuestion): boolean {
+  if (concepts.size === 0 || concepts.has("otherTopic")) return true
+  const isAboutProduct = PRODUCT_CONCEPTS.some((name) => concepts.has(name))
+  return !isAboutProduct && unknownWordCount > 0
+}
+
+function listFeatures({ concepts, unknownWordCount }: ParsedQuestion) {
+  const isMostlyUnknown = unknownWordCount >= concepts.size
+  return [...concepts, isMostlyUnknown ? "mostly-unknown" : "mostly-known"]
+}
+
+function trainArticleFinder(contents: HelpContent[]) {
+  const { parseQuestion } = createKeywordIndex(contents)
+  const createExamples = (label: ArticleId | null, questions: string[]) =>
+    questions.map((question): Example<ArticleId | null> => ({
+      label,
+      features: listFeatures(parseQuestion(question)),
+    }))
+  const { classify } = trainClassifier(
+    contents.flatMap(({ articles, offTopicQuestions }) => [
+      ...ARTICLE_IDS.flatMap((id) =>
+        createExamples(id, [articles[id].title, ...articles[id].questions]),
+      ),
+      ...createExamples(null, offTopicQuestions),
+    ]),
+  )
+
+  return (question: string) => {
+    const parsedQuestion = parseQuestion(question)
+    if (isOffTopic(parsedQuestion)) return null
+    return classify(listFeatures(parsedQuestion), MIN_PROBABILITY) ?? null
+  }
+}
+
+let articleFinder: ReturnType<typeof trainArticleFinder> | undefined
+
+/**
+ * Returns the article that answers `question`, or null when none clearly does.
+ * Concepts are shared, so an example in one language serves all eight.
+ */
+export function findArticleId(question: string): ArticleId | null {
+  articleFinder ??= trainArticleFinder(Object.values(HELP_CONTENT))
+  return articleFinder(question)
+}
