@@ -22,9 +22,9 @@ export function ActionMenu({ actions, ...sheetProps }: ActionMenuProps) {
   return (
     <BottomSheet {...sheetProps}>
       <View className="-mx-4">
-        {actions.map((action) => (
+        {actions.map((action, index) => (
           <ListRow
-            key={action.label}
+            key={index}
             title={action.label}
             subtitle={action.description}
             icon={action.icon}

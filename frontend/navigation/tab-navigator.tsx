@@ -4,12 +4,15 @@ import { EnquiriesScreen } from "@/screens/enquiries/enquiries-screen"
 import { HomeScreen } from "@/screens/home/home-screen"
 import { MoreScreen } from "@/screens/more/more-screen"
 import { ProfilesScreen } from "@/screens/profiles/profiles-screen"
+import { useEnquirySummary } from "@/services/api/enquiries"
 import type { TabParams } from "./route-params"
 import { TabBar } from "./tab-bar"
 
 const Tab = createBottomTabNavigator<TabParams>()
 
 export function TabNavigator() {
+  const unreadCount = useEnquirySummary().data?.unreadCount
+
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}
@@ -18,7 +21,11 @@ export function TabNavigator() {
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Cards" component={CardsScreen} />
       <Tab.Screen name="Profiles" component={ProfilesScreen} />
-      <Tab.Screen name="Enquiries" component={EnquiriesScreen} />
+      <Tab.Screen
+        name="Enquiries"
+        component={EnquiriesScreen}
+        options={{ tabBarBadge: unreadCount }}
+      />
       <Tab.Screen name="More" component={MoreScreen} />
     </Tab.Navigator>
   )

@@ -1,0 +1,60 @@
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+import { Text } from "@/components/text"
+import { formatNumber } from "@/lib/format-number"
+
+type BarProps = { count: number; maxCount: number }
+
+export function Bar({ count, maxCount }: BarProps) {
+  return (
+    <View className="h-3.5 overflow-hidden rounded-full bg-accent-tint">
+      {count > 0 && (
+        <View
+          className={`h-full min-w-3.5 rounded-full ${count === maxCount ? "bg-chart-peak" : "bg-chart"}`}
+          style={{ width: `${(100 * count) / maxCount}%` }}
+        />
+      )}
+    </View>
+  )
+}
+
+type BarListProps = {
+  rows: { label: string; count: number }[]
+  /** A width class, so that every bar starts at the same place. */
+  labelClassName: string
+}
+
+export function BarList({ rows, labelClassName }: BarListProps) {
+  const { t } = useTranslation()
+  const maxCount = Math.max(...rows.map((row) => row.count))
+
+  return (
+    <View role="list">
+      {rows.map(({ label, count }) => (
+        <View
+          key={label}
+          accessible
+          role="listitem"
+          aria-label={t("insights.labelledTaps", { label, count })}
+          className="min-h-[34px] flex-row items-center gap-2"
+        >
+          <Text variant="secondary" isTabular className={labelClassName}>
+            {label}
+          </Text>
+          <View className="flex-1">
+            <Bar count={count} maxCount={maxCount} />
+          </View>
+          <Text
+            variant="label"
+            weight={count > 0 ? "bold" : "regular"}
+            color={count > 0 ? "text" : "text-muted"}
+            isTabular
+            className="min-w-[13%] text-right"
+          >
+            {formatNumber(count)}
+          </Text>
+        </View>
+      ))}
+    </View>
+  )
+}
