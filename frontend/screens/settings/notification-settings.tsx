@@ -41,7 +41,7 @@ export function NotificationSettings() {
             icon={ICONS[key]}
             title={t(`settings.notifications.${key}.title`)}
             subtitle={t(`settings.notifications.${key}.description`)}
-            value={notifPrefs[key]}
+            value={notifPrefs[key] ?? true}
             onValueChange={(isEnabled) => savePreference(key, isEnabled)}
           />
         ))}
