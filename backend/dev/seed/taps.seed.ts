@@ -1,8 +1,10 @@
+import { subMinutes } from "date-fns/subMinutes"
 import { fromZonedTime } from "date-fns-tz"
 import type { Queryable } from "../../src/lib/database.ts"
 import {
   INDIA_TIME_ZONE,
   listRecentIndiaDates,
+  toIndiaTime,
 } from "../../src/rules/india-time.ts"
 import type { SeedContext } from "./seed-context.ts"
 
@@ -25,6 +27,13 @@ export type TapPattern = {
   idleDayCount?: number
 }
 
+// Today gets a whole day's taps at any hour, so that Home has a figure to show.
+function pickEarlierTimeToday(now: Date): Date {
+  const { hour, minute } = toIndiaTime(now)
+  const spanMinutes = Math.min(hour * 60 + minute, 4 * 60)
+  return subMinutes(now, Math.random() * spanMinutes)
+}
+
 function generateTapTimes(
   { tapsPerDay, idleDayCount = 0 }: TapPattern,
   now: Date,
@@ -44,7 +53,7 @@ function generateTapTimes(
         return new Date(midnightMs + (hour + Math.random()) * 3_600_000)
       })
     })
-    .filter((time) => time <= now)
+    .map((time) => (time <= now ? time : pickEarlierTimeToday(now)))
 }
 
 /** Fills an empty tap_daily table from tap_events. */
