@@ -30,6 +30,7 @@ import {
   FakeRandomIds,
   FakeSharing,
 } from "./fake-system"
+import { FakeTimePicker } from "./fake-time-picker"
 
 export type FakeAdapters = ReturnType<typeof createFakeAdapters>
 
@@ -61,6 +62,7 @@ export function createFakeAdapters() {
     sharing: new FakeSharing(),
     signInBrowser: new FakeSignInBrowser(),
     textRecognition: new FakeTextRecognition(),
+    timePicker: new FakeTimePicker(),
     viewCapture: new FakeViewCapture(),
   }
   return {

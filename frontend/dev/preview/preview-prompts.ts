@@ -78,7 +78,10 @@ export async function promptForBiometric(
   return result === "success" ? "success" : "failed"
 }
 
-export async function promptForQrCode({ apiUrl, camera }: FakeAdapters) {
+export async function promptForQrCode({
+  apiUrl,
+  camera,
+}: Pick<FakeAdapters, "apiUrl" | "camera">) {
   const cardChoices = await fetchUnassignedCards(apiUrl).catch(() => [])
   const content = await showDialog({
     title: "Show a QR code to the camera",
@@ -88,7 +91,7 @@ export async function promptForQrCode({ apiUrl, camera }: FakeAdapters) {
   if (content !== null && camera.isRunning) camera.scan(content)
 }
 
-export async function promptForTag({ nfc }: FakeAdapters) {
+export async function promptForTag({ nfc }: Pick<FakeAdapters, "nfc">) {
   const name = await showDialog({
     title: "Hold a tag to the phone",
     choices: Object.keys(SAMPLE_TAGS).map((label) => ({ label, value: label })),

@@ -2,7 +2,6 @@ import { StyleSheet } from "react-native"
 
 /** Plain on purpose, so that nobody takes these controls for the app's own. */
 export const styles = StyleSheet.create({
-  root: { flex: 1 },
   topArea: {
     position: "absolute",
     top: 8,

@@ -1,4 +1,3 @@
-import type { ReactNode } from "react"
 import { Pressable, Text, View } from "react-native"
 import { useStore } from "zustand"
 import type { FakeAdapters } from "../fakes/fake-adapters"
@@ -8,10 +7,10 @@ import { PreviewDialogView } from "./preview-dialog-view"
 import { promptForQrCode, promptForTag } from "./preview-prompts"
 import { styles } from "./preview-styles"
 
-type PreviewSystemUiProps = { adapters: FakeAdapters; children: ReactNode }
+type PreviewSystemUiProps = { adapters: Omit<FakeAdapters, "push"> }
 
 /** Draws what the operating system would, and the simulated hardware's controls. */
-export function PreviewSystemUi({ adapters, children }: PreviewSystemUiProps) {
+export function PreviewSystemUi({ adapters }: PreviewSystemUiProps) {
   const { camera, nfc, localNotifications } = adapters
   const dialog = useStore(dialogStore)
   const isCameraRunning = useStore(camera.viewStore, (view) => view !== null)
@@ -19,8 +18,7 @@ export function PreviewSystemUi({ adapters, children }: PreviewSystemUiProps) {
   const notification = useStore(localNotifications.trayStore).at(-1)
 
   return (
-    <View style={styles.root}>
-      {children}
+    <>
       <View testID="fake-controls" style={styles.topArea}>
         {notification ? (
           <View style={[styles.control, styles.banner]}>
@@ -53,6 +51,6 @@ export function PreviewSystemUi({ adapters, children }: PreviewSystemUiProps) {
         ) : null}
       </View>
       {dialog ? <PreviewDialogView dialog={dialog} /> : null}
-    </View>
+    </>
   )
 }

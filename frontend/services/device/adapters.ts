@@ -29,6 +29,7 @@ import type {
   RandomIdsAdapter,
   SharingAdapter,
 } from "./types/system"
+import type { TimePickerAdapter } from "./types/time-picker"
 
 /** Every native capability that the app uses. The entry point supplies them. */
 export type Adapters = {
@@ -59,5 +60,6 @@ export type Adapters = {
   sharing: SharingAdapter
   signInBrowser: SignInBrowserAdapter
   textRecognition: TextRecognitionAdapter
+  timePicker: TimePickerAdapter
   viewCapture: ViewCaptureAdapter
 }

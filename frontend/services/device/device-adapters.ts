@@ -23,6 +23,7 @@ import { createSecureStorage } from "./secure-storage"
 import { createSharingAdapter } from "./sharing"
 import { createSignInBrowserAdapter } from "./sign-in-browser"
 import { createTextRecognitionAdapter } from "./text-recognition"
+import { createTimePickerAdapter } from "./time-picker"
 import { createViewCaptureAdapter } from "./view-capture"
 
 /** Call once, while the bundle loads. */
@@ -58,6 +59,7 @@ export function createDeviceAdapters(): Adapters {
     sharing: createSharingAdapter(),
     signInBrowser: createSignInBrowserAdapter(),
     textRecognition: createTextRecognitionAdapter(),
+    timePicker: createTimePickerAdapter(),
     viewCapture: createViewCaptureAdapter(),
   }
   const http = { baseUrl: adapters.apiUrl, fetch }

@@ -1,12 +1,9 @@
-import type { PropsWithChildren } from "react"
-import { AppRegistry, Platform } from "react-native"
-import type { Adapters } from "@/services/device/adapters"
+import { Platform } from "react-native"
 import { getApiUrl } from "@/services/device/api-url"
 import { createFeedPushGateway } from "@/services/push/feed-push-gateway"
 import { createFakeAdapters, type FakeAdapters } from "../fakes/fake-adapters"
 import { bindToBrowser } from "./browser-bindings"
 import { promptForBiometric, promptForTestLogin } from "./preview-prompts"
-import { PreviewSystemUi } from "./preview-system-ui"
 
 declare global {
   /** The fakes' controls, for the browser console and end-to-end tests. */
@@ -15,8 +12,8 @@ declare global {
   var tapsetuApiUrl: string | undefined
 }
 
-/** The fakes, with on-screen controls drawn over the registered app. */
-export function createPreviewAdapters(): Adapters {
+/** The fakes, answered through `PreviewSystemUi` and backed by the browser. */
+export function createPreviewAdapters() {
   const adapters = createFakeAdapters()
   adapters.signInBrowser.authorize = promptForTestLogin
   adapters.biometrics.answerPrompt = promptForBiometric
@@ -29,13 +26,12 @@ export function createPreviewAdapters(): Adapters {
     adapters.apiUrl = getApiUrl()
   }
 
-  function SystemUiWrapper({ children }: PropsWithChildren) {
-    return <PreviewSystemUi adapters={adapters}>{children}</PreviewSystemUi>
-  }
-  AppRegistry.setWrapperComponentProvider(() => SystemUiWrapper)
   globalThis.tapsetuFakes = adapters
 
   // The feed needs no hardware, so the preview uses the production gateway.
-  const http = { baseUrl: adapters.apiUrl, fetch }
+  const http = {
+    baseUrl: adapters.apiUrl,
+    fetch: (request: Request) => fetch(request),
+  }
   return { ...adapters, push: createFeedPushGateway(adapters, http) }
 }
