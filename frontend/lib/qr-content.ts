@@ -1,6 +1,6 @@
 import { parseCardLink } from "@rules/card-code"
 import { parseTypedUrl, trimPadding } from "@rules/https-url"
-import { parseUpiLink } from "@rules/upi"
+import { readUpiPayee } from "@rules/upi"
 import { parseVCardContact, type VCardContact } from "./vcard-contact"
 
 export type WebLink = {
@@ -36,9 +36,9 @@ export function classifyQrContent(
       : { kind: "link", link }
   }
 
-  const payee = parseUpiLink(text)
-  if (payee.ok) {
-    const { upiId, payeeName } = payee.value
+  const payee = readUpiPayee(text)
+  if (payee) {
+    const { upiId, payeeName } = payee
     return { kind: "upi", upiId, payeeName }
   }
 

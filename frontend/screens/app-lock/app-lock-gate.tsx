@@ -39,6 +39,7 @@ export function AppLockGate({ children }: { children: ReactNode }) {
   return (
     <AppLockContext value={store}>
       <View
+        collapsable={false}
         aria-hidden={isLocked}
         style={{ flex: 1, display: isLocked ? "none" : "flex" }}
       >

@@ -1,29 +1,28 @@
 import { useCallback, useEffect, useState } from "react"
 import { useTranslation } from "react-i18next"
-import { BackHandler, Keyboard, ScrollView, View } from "react-native"
+import { BackHandler, Keyboard, Platform, ScrollView, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { Button } from "@/components/button"
-import { useConfirm } from "@/components/confirm"
 import { Illustration } from "@/components/illustration"
 import { Notice } from "@/components/notice"
 import { Text } from "@/components/text"
 import { useAppStatus } from "@/components/use-app-status"
+import { useConfirmedSignOut } from "@/components/use-confirmed-sign-out"
 import { Wordmark } from "@/components/wordmark"
-import { useSignOut } from "@/services/api/account"
 import type { AuthenticationResult } from "@/services/device/types/security"
-import { usePendingEditCount } from "@/services/sync/edit-status"
 import { useAppLock } from "@/store/app-lock-store"
 
 export function LockScreen() {
   const { t } = useTranslation()
   const insets = useSafeAreaInsets()
   const { unlock, result, isPrompting } = useUnlock()
-  const confirmSignOut = useConfirmedSignOut()
+  const { signOut, isSigningOut } = useConfirmedSignOut("thisPhone")
   const hasFailed = result && result !== "success" && result !== "cancelled"
 
   useEffect(() => {
     Keyboard.dismiss()
-    // Android's back button would otherwise act on the hidden screens.
+    if (Platform.OS !== "android") return
+    // The back button would otherwise act on the hidden screens.
     const subscription = BackHandler.addEventListener(
       "hardwareBackPress",
       () => {
@@ -62,9 +61,10 @@ export function LockScreen() {
           onPress={unlock}
         />
         <Button
-          label={t("appLock.signOut.action")}
+          label={t("signOut.thisPhone.action")}
           variant="text"
-          onPress={() => void confirmSignOut()}
+          isBusy={isSigningOut}
+          onPress={() => void signOut()}
         />
       </ScrollView>
     </View>
@@ -89,24 +89,4 @@ function useUnlock() {
   }, [isPromptDue, isActive, unlock])
 
   return { unlock, result, isPrompting }
-}
-
-function useConfirmedSignOut() {
-  const { t } = useTranslation()
-  const confirm = useConfirm()
-  const signOut = useSignOut()
-  const pendingEditCount = usePendingEditCount()
-
-  return async function confirmSignOut() {
-    const isConfirmed = await confirm({
-      title: t("appLock.signOut.title"),
-      message:
-        pendingEditCount > 0
-          ? t("appLock.signOut.pendingEdits", { count: pendingEditCount })
-          : t("appLock.signOut.message"),
-      confirmLabel: t("appLock.signOut.action"),
-      isDestructive: true,
-    })
-    if (isConfirmed) signOut.mutate()
-  }
 }

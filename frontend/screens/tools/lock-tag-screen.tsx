@@ -1,5 +1,4 @@
 import { useTranslation } from "react-i18next"
-import { View } from "react-native"
 import { Button } from "@/components/button"
 import { EmptyState } from "@/components/empty-state"
 import { Notice } from "@/components/notice"
@@ -53,7 +52,7 @@ export function LockTagScreen({ navigation }: ScreenProps<"LockTag">) {
     <Screen
       title={t("tools.lock.title")}
       footer={
-        <View className="gap-1">
+        <>
           {renderMainAction()}
           {state.step === "start" ? null : (
             <Button
@@ -63,7 +62,7 @@ export function LockTagScreen({ navigation }: ScreenProps<"LockTag">) {
               onPress={() => void readTag()}
             />
           )}
-        </View>
+        </>
       }
     >
       <NfcSessionStatus session={session} />

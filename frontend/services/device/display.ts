@@ -6,31 +6,31 @@ import type { DisplayAdapter } from "./types/system"
 const KEEP_AWAKE_TAG = "display-adapter"
 
 export function createDisplayAdapter(): DisplayAdapter {
-  /** Set while maximised. Resolves once the maximum has been applied. */
-  let previousLevel: Promise<number> | null = null
+  let levelToRestore: number | null = null
+  let lastChange = Promise.resolve()
+
+  /** Overlapping changes would save the maximum as the level to restore. */
+  function enqueueChange(change: () => Promise<void>) {
+    lastChange = lastChange.then(change, change)
+    return lastChange
+  }
 
   return {
-    async maximizeBrightness() {
-      previousLevel ??= replaceBrightness(1)
-      await previousLevel
-    },
-    async restoreBrightness() {
-      if (!previousLevel) return
-      const levelToRestore = previousLevel
-      previousLevel = null
-      await restoreLevel(await levelToRestore)
-    },
+    maximizeBrightness: () =>
+      enqueueChange(async () => {
+        levelToRestore ??= await Brightness.getBrightnessAsync()
+        await Brightness.setBrightnessAsync(1)
+      }),
+    restoreBrightness: () =>
+      enqueueChange(async () => {
+        if (levelToRestore !== null) await restoreLevel(levelToRestore)
+        levelToRestore = null
+      }),
     setKeepAwake: (isEnabled) =>
       isEnabled
         ? activateKeepAwakeAsync(KEEP_AWAKE_TAG)
         : deactivateKeepAwake(KEEP_AWAKE_TAG),
   }
-}
-
-async function replaceBrightness(level: number): Promise<number> {
-  const replacedLevel = await Brightness.getBrightnessAsync()
-  await Brightness.setBrightnessAsync(level)
-  return replacedLevel
 }
 
 /** Android drops the window's override; iOS changed the system's own level. */

@@ -1,0 +1,68 @@
+/** An in-memory expo-file-system, for `jest.mock`. */
+export const disk = {
+  files: new Map(),
+  /** The next change after this many more throws, as if the process died. */
+  remainingChangeCount: Infinity,
+  upload: jest.fn(),
+}
+
+function applyChange(change) {
+  if (disk.remainingChangeCount-- <= 0) throw new Error("Simulated crash")
+  change()
+}
+
+export const Paths = { document: "file:///documents", cache: "file:///cache" }
+export const UploadType = { BINARY_CONTENT: 0, MULTIPART: 1 }
+
+export class Directory {
+  constructor(...parts) {
+    this.uri = parts.map((part) => part.uri ?? part).join("/")
+  }
+
+  create() {}
+}
+
+export class File extends Directory {
+  get exists() {
+    return disk.files.has(this.uri)
+  }
+
+  get name() {
+    return this.uri.split("/").at(-1)
+  }
+
+  get size() {
+    return disk.files.get(this.uri).length
+  }
+
+  textSync() {
+    return disk.files.get(this.uri)
+  }
+
+  create() {
+    applyChange(() => disk.files.set(this.uri, ""))
+  }
+
+  write(content) {
+    applyChange(() => disk.files.set(this.uri, content.slice(0, 1)))
+    applyChange(() => disk.files.set(this.uri, content))
+  }
+
+  delete() {
+    applyChange(() => disk.files.delete(this.uri))
+  }
+
+  /** Deletes the destination and then moves, as the library does. */
+  moveSync(destination, { overwrite = false } = {}) {
+    if (destination.exists && !overwrite) throw new Error("Destination exists")
+    if (destination.exists) destination.delete()
+    applyChange(() => {
+      disk.files.set(destination.uri, disk.files.get(this.uri))
+      disk.files.delete(this.uri)
+    })
+  }
+
+  upload(url, options) {
+    return disk.upload(this.uri, url, options)
+  }
+}
