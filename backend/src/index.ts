@@ -27,9 +27,7 @@ try {
     mediaStore: createDirectoryMediaStore(config.mediaDirectory),
     assistant: createAssistant(config.assistant, logger),
   }
-  await startServer(createApp(dependencies), dependencies, {
-    port: config.port,
-  })
+  await startServer(createApp(dependencies), dependencies, config.listenOptions)
 } catch (error) {
   console.error(error instanceof ConfigError ? error.message : error)
   process.exit(1)

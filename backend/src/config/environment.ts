@@ -29,6 +29,7 @@ export const secondaryOidcEnvironmentSchema = z.object({
 
 export const serverEnvironmentSchema = z.object({
   DATABASE_URL: z.url(),
+  HOST: z.string().optional(),
   PORT: z.coerce.number().int().min(1).max(65535).default(4000),
   PUBLIC_BASE_URL: originSchema,
   SESSION_SECRET: z.string().min(32),

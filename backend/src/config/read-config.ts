@@ -67,7 +67,7 @@ export function readConfig(environment: NodeJS.ProcessEnv) {
 
   return {
     databaseUrl: values.DATABASE_URL,
-    port: values.PORT,
+    listenOptions: { host: values.HOST, port: values.PORT },
     logLevel: values.LOG_LEVEL,
     mediaDirectory: values.MEDIA_DIRECTORY,
     app: {
