@@ -1,4 +1,5 @@
 import { QueryClientProvider } from "@tanstack/react-query"
+import { Image } from "expo-image"
 import { useEffect, useMemo, useState, type ReactNode } from "react"
 import { useStore } from "zustand"
 
@@ -19,6 +20,7 @@ export function DataProvider({ http, children }: DataProviderProps) {
   const adapters = useAdapters()
   const [sessionStore] = useState(() => createSessionStore({ adapters, http }))
   const scope = useStore(sessionStore, (state) => state.scope)
+  const endReason = useStore(sessionStore, (state) => state.endReason)
 
   useEffect(() => {
     void sessionStore.getState().restoreSession()
@@ -29,6 +31,12 @@ export function DataProvider({ http, children }: DataProviderProps) {
     () => (scope ? startAutomaticSync(scope, adapters) : undefined),
     [scope, adapters],
   )
+
+  // The image cache holds the account's private photos.
+  useEffect(() => {
+    if (endReason)
+      void Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()])
+  }, [endReason])
 
   const value = useMemo(
     () => scope && { scope, sessionStore },

@@ -7,8 +7,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { Button } from "@/components/button"
 import { LanguageSheet } from "@/components/language-sheet"
 import { Text } from "@/components/text"
+import { useOpenLink } from "@/components/use-open-link"
 import { Wordmark } from "@/components/wordmark"
-import { useAdapters } from "@/providers/adapters-provider"
 import { useLanguage } from "@/providers/language-provider"
 import { useApiAccess } from "@/services/api/data-context"
 
@@ -18,7 +18,7 @@ import { SignInArtwork } from "./sign-in-artwork"
 export function SignInScreen() {
   const { t } = useTranslation()
   const insets = useSafeAreaInsets()
-  const { links } = useAdapters()
+  const openLink = useOpenLink()
   const { baseUrl } = useApiAccess()
   const { language, setLanguage } = useLanguage()
   const [isLanguageSheetVisible, setIsLanguageSheetVisible] = useState(false)
@@ -55,7 +55,7 @@ export function SignInScreen() {
           variant="text"
           size="small"
           label={t("signIn.privacyNotice")}
-          onPress={() => links.openUrl(`${baseUrl}/privacy?lang=${language}`)}
+          onPress={() => openLink(`${baseUrl}/privacy?lang=${language}`)}
         />
       </View>
       <LanguageSheet

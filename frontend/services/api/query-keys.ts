@@ -20,6 +20,7 @@ export const queryKeys = {
   ],
   slugAvailability: (slug: string) => ["profiles", "slugs", slug],
   contacts: ["contacts"],
+  recognizedText: (photoUri: string) => ["recognized-text", photoUri],
   enquiries: ["enquiries"],
   enquiryList: (filter: unknown) => ["enquiries", "list", filter],
   enquiry: (enquiryId: string) => ["enquiries", "detail", enquiryId],

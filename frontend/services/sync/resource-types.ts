@@ -1,6 +1,6 @@
 import type { paths } from "@/services/api/schema.generated"
 
-import type { ResourceName } from "./edit"
+import type { ResourceName, VersionedRecord } from "./edit"
 
 type JsonContent<Body> = { content: { "application/json": Body } }
 
@@ -19,7 +19,7 @@ export type ServerRecord<Resource extends ResourceName> =
 
 /** A record with this device's pending edits applied. */
 export type SyncedRecord<Resource extends ResourceName> =
-  ServerRecord<Resource> & { isPending?: true }
+  ServerRecord<Resource> & VersionedRecord & { isPending?: true }
 
 export type CreateBody<Resource extends ResourceName> = Omit<
   RequestBody<paths[`/${Resource}`]["post"]>,

@@ -1,0 +1,20 @@
+import { Image } from "expo-image"
+import { useTranslation } from "react-i18next"
+import { StyleSheet, View } from "react-native"
+
+import type { LocalPhoto } from "@/services/device/types/files"
+
+export function CardPhoto({ photo }: { photo: LocalPhoto }) {
+  const { t } = useTranslation()
+  return (
+    <View className="h-44 overflow-hidden rounded-card bg-surface-muted">
+      <Image
+        source={{ uri: photo.uri }}
+        alt={t("contacts.card.photo")}
+        accessible
+        contentFit="contain"
+        style={StyleSheet.absoluteFill}
+      />
+    </View>
+  )
+}

@@ -1,0 +1,54 @@
+import { useNavigation } from "@react-navigation/native"
+import { useTranslation } from "react-i18next"
+
+import type { MenuAction } from "@/components/action-menu"
+import { useConfirm } from "@/components/confirm"
+import { useToast } from "@/components/toast"
+import { useAdapters } from "@/providers/adapters-provider"
+import type { PickPhotosOptions } from "@/services/device/types/files"
+
+/** The three ways to add a contact. */
+export function useAddContactActions() {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const confirm = useConfirm()
+  const toast = useToast()
+  const { links, photoPicker } = useAdapters()
+
+  async function offerSettings() {
+    const shouldOpenSettings = await confirm({
+      title: t("contacts.cameraDenied.title"),
+      message: t("contacts.cameraDenied.message"),
+      confirmLabel: t("common.openSettings"),
+    })
+    if (shouldOpenSettings) await links.openAppSettings()
+  }
+
+  async function pickCardPhoto(source: PickPhotosOptions["source"]) {
+    const result = await photoPicker.pickPhotos({ source })
+    if (result.status === "permission_denied") await offerSettings()
+    if (result.status === "failed") toast.showError(t("contacts.photoFailed"))
+
+    const photo = result.status === "picked" && result.photos[0]
+    if (photo) navigation.navigate("VisitingCard", { photo })
+  }
+
+  return {
+    takePhoto: {
+      label: t("contacts.add.takePhoto"),
+      description: t("contacts.add.takePhotoHint"),
+      icon: "camera-outline",
+      onPress: () => pickCardPhoto("camera"),
+    },
+    choosePhoto: {
+      label: t("contacts.add.choosePhoto"),
+      icon: "images-outline",
+      onPress: () => pickCardPhoto("gallery"),
+    },
+    typeDetails: {
+      label: t("contacts.add.typeDetails"),
+      icon: "create-outline",
+      onPress: () => navigation.navigate("ContactForm"),
+    },
+  } satisfies Record<string, MenuAction>
+}
