@@ -57,7 +57,7 @@ function generateTapTimes(
 }
 
 /** Fills an empty tap_daily table from tap_events. */
-export async function aggregateTapEvents(database: Queryable): Promise<void> {
+async function aggregateTapEvents(database: Queryable): Promise<void> {
   const hourCounts = HOUR_WEIGHTS.map(
     (_, hour) => `count(*) FILTER (WHERE hour = ${hour})`,
   )
@@ -68,7 +68,8 @@ export async function aggregateTapEvents(database: Queryable): Promise<void> {
      FROM (
        SELECT *, (at AT TIME ZONE $1)::date AS date,
          date_part('hour', at AT TIME ZONE $1) AS hour
-       FROM tap_events OFFSET 0
+       FROM tap_events
+       OFFSET 0 -- Computes hour once, not once for each count.
      ) AS event
      GROUP BY owner_id, date, card_id`,
     [INDIA_TIME_ZONE],
@@ -76,7 +77,7 @@ export async function aggregateTapEvents(database: Queryable): Promise<void> {
 }
 
 export async function seedTaps(
-  { database, now }: SeedContext,
+  { database, now }: Pick<SeedContext, "database" | "now">,
   patterns: TapPattern[],
 ): Promise<void> {
   for (const pattern of patterns) {
