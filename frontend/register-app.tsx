@@ -1,10 +1,12 @@
 import "./theme/global.css"
 import { registerRootComponent } from "expo"
 import { preventAutoHideAsync } from "expo-splash-screen"
+import type { ReactNode } from "react"
 import type { Adapters } from "@/services/device/adapters"
 import { AppRoot } from "./app-root"
 
-export function registerApp(adapters: Adapters) {
+/** Starts the app. `overlay` is drawn above it, outside every provider. */
+export function registerApp(adapters: Adapters, overlay?: ReactNode) {
   const http = {
     baseUrl: adapters.apiUrl,
     fetch: (request: Request) => fetch(request),
@@ -12,5 +14,10 @@ export function registerApp(adapters: Adapters) {
 
   // AppRoot hides the splash screen once it has cached data to show.
   void preventAutoHideAsync()
-  registerRootComponent(() => <AppRoot adapters={adapters} http={http} />)
+  registerRootComponent(() => (
+    <>
+      <AppRoot adapters={adapters} http={http} />
+      {overlay}
+    </>
+  ))
 }

@@ -16,13 +16,8 @@ function toCssVariables(colors: Colors) {
 }
 
 export default {
-  content: {
-    relative: true,
-    files: [
-      "./{components,navigation,providers,screens}/**/*.{ts,tsx}",
-      "./dev/fakes/**/*.tsx",
-    ],
-  },
+  // Absolute, because dev/ uses this config from another directory.
+  content: [`${__dirname}/{components,navigation,screens}/**/*.{ts,tsx}`],
   presets: [nativewindPreset],
   darkMode: "class",
   theme: {

@@ -58,6 +58,7 @@ export function LineChart({
             initialSpacing={EDGE_SPACING}
             endSpacing={0}
             spacing={(width - 2 * EDGE_SPACING) / Math.max(1, lastIndex)}
+            overflowBottom={EDGE_SPACING}
             areaChart
             curved
             // The default cubic curve dips below zero beside a day with no taps.

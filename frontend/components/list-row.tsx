@@ -28,6 +28,7 @@ type ListRowProps = {
   isDisabled?: boolean
   isBusy?: boolean
   accessibilityLabel?: string
+  accessibilityHint?: string
 }
 
 export function ListRow({
@@ -46,6 +47,7 @@ export function ListRow({
   isDisabled = false,
   isBusy = false,
   accessibilityLabel,
+  accessibilityHint,
 }: ListRowProps) {
   const content = (
     <>
@@ -88,6 +90,7 @@ export function ListRow({
     <Touchable
       role={selection?.role}
       aria-label={accessibilityLabel}
+      accessibilityHint={accessibilityHint}
       aria-checked={selection?.isSelected}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}

@@ -1,5 +1,3 @@
-import { Switch } from "react-native"
-import { useThemeColors } from "@/theme/use-theme-colors"
 import type { IconName } from "./icon"
 import { ListRow } from "./list-row"
 
@@ -12,29 +10,19 @@ type SwitchRowProps = {
   isDisabled?: boolean
 }
 
+/** The whole row is the switch, so that it is easy to hit. */
 export function SwitchRow({
   value,
   onValueChange,
-  isDisabled,
   ...rowProps
 }: SwitchRowProps) {
-  const colors = useThemeColors()
-
   return (
     <ListRow
       {...rowProps}
-      trailing={
-        <Switch
-          aria-label={rowProps.title}
-          value={value}
-          onValueChange={onValueChange}
-          disabled={isDisabled}
-          hitSlop={12}
-          thumbColor={colors["on-inverse"]}
-          trackColor={{ false: colors["input-border"], true: colors.chart }}
-          ios_backgroundColor={colors["input-border"]}
-        />
-      }
+      accessibilityLabel={rowProps.title}
+      accessibilityHint={rowProps.subtitle}
+      selection={{ role: "switch", isSelected: value }}
+      onPress={() => onValueChange(!value)}
     />
   )
 }

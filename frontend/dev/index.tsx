@@ -1,4 +1,7 @@
 import { registerApp } from "../register-app"
 import { createPreviewAdapters } from "./preview/preview-adapters"
+import { PreviewSystemUi } from "./preview/preview-system-ui"
 
-registerApp(createPreviewAdapters())
+const adapters = createPreviewAdapters()
+
+registerApp(adapters, <PreviewSystemUi adapters={adapters} />)
