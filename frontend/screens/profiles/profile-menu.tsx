@@ -12,11 +12,11 @@ import { Dialog } from "@/components/dialog"
 import { IconButton } from "@/components/icon-button"
 import { ListRow } from "@/components/list-row"
 import { useToast } from "@/components/toast"
+import { useLinkOpening } from "@/components/use-link-opening"
 import type { Card } from "@/services/api/cards"
 import type { Profile } from "@/services/api/profiles"
 import { useRecordEdits } from "@/services/sync/synced-records"
 
-import { useLinkOpening } from "./use-link-opening"
 import { useProfileCards } from "./use-profile-cards"
 import { useProfilePublishing } from "./use-profile-publishing"
 

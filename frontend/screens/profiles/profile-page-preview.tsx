@@ -1,3 +1,4 @@
+import { getMediaPath } from "@rules/media"
 import {
   buildDirectionsLink,
   buildEmailLink,
@@ -17,13 +18,13 @@ import { Notice } from "@/components/notice"
 import { SectionHeader } from "@/components/section-header"
 import { Text } from "@/components/text"
 import { useToast } from "@/components/toast"
+import { useLinkOpening } from "@/components/use-link-opening"
 import { getErrorMessage } from "@/services/api/error-message"
-import { usePdfOpening } from "@/services/api/media"
+import { useFileSharing } from "@/services/api/file-sharing"
 import type { Profile } from "@/services/api/profiles"
 
 import { getLinkIcon } from "./profile-display"
 import { ProfileAvatar, ProfileCover } from "./profile-pictures"
-import { useLinkOpening } from "./use-link-opening"
 
 type SectionProps = { profile: Profile }
 
@@ -81,8 +82,21 @@ function LinkList({ profile: { links, brochureKey, email } }: SectionProps) {
   const { t } = useTranslation()
   const toast = useToast()
   const openLink = useLinkOpening()
-  const pdfOpening = usePdfOpening(t("profiles.page.brochure"))
+  const fileSharing = useFileSharing()
   if (links.length === 0 && !brochureKey && !email) return null
+
+  function openBrochure(key: string) {
+    const title = t("profiles.page.brochure")
+    fileSharing.mutate(
+      {
+        path: getMediaPath(key),
+        fileName: `${title}.pdf`,
+        mimeType: "application/pdf",
+        title,
+      },
+      { onError: (error) => toast.showError(getErrorMessage(error, t)) },
+    )
+  }
 
   return (
     <ListGroup>
@@ -99,12 +113,8 @@ function LinkList({ profile: { links, brochureKey, email } }: SectionProps) {
           icon="document-text-outline"
           title={t("profiles.page.brochure")}
           value={t("media.pdf")}
-          isBusy={pdfOpening.isPending}
-          onPress={() =>
-            pdfOpening.mutate(brochureKey, {
-              onError: (error) => toast.showError(getErrorMessage(error, t)),
-            })
-          }
+          isBusy={fileSharing.isPending}
+          onPress={() => openBrochure(brochureKey)}
         />
       ) : null}
       {email ? (

@@ -1,5 +1,4 @@
 import { getMediaPath, MAX_FILE_BYTES, type ImageSize } from "@rules/media"
-import { useMutation } from "@tanstack/react-query"
 import type { ImageSource } from "expo-image"
 import { useMemo } from "react"
 
@@ -98,24 +97,4 @@ export function useMediaSource(
         : null,
     [baseUrl, key, size, token],
   )
-}
-
-/** Downloads a PDF, private or not, and offers it to the phone's viewers. */
-export function usePdfOpening(title: string) {
-  const { fileTransfer, network, sharing } = useAdapters()
-  const { baseUrl, token } = useApiAccess()
-
-  return useMutation({
-    mutationFn: async (key: string) => {
-      if (!network.isOnline()) throw new NetworkError("offline")
-      const result = await fileTransfer.download({
-        url: baseUrl + getMediaPath(key),
-        headers: { Authorization: `Bearer ${token}` },
-        fileName: `${title}.pdf`,
-      })
-      if (!result.ok) throw new Error(`Download status was ${result.status}`)
-      const file = { uri: result.uri, mimeType: "application/pdf" }
-      await sharing.shareFile(file, title)
-    },
-  })
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native"
 import { PROFILE_MAX_PHOTO_COUNT } from "@rules/profile-limits"
-import { useState } from "react"
+import { useRef, useState } from "react"
 import { useForm } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 
@@ -45,13 +45,14 @@ function ProfileEditor({ profile }: { profile?: Profile }) {
   const saveProfile = useProfileSaving(profile, initialContent)
   const {
     control,
-    formState: { dirtyFields, isSubmitSuccessful },
+    formState: { dirtyFields },
     handleSubmit,
     setValue,
   } = useForm({
     defaultValues: toFormValues(initialContent),
     mode: "onTouched",
   })
+  const isSaved = useRef(false)
   const { photoKeys, brochureKey } = initialContent
   const photos = useMediaUploads(photoKeys)
   const brochure = useMediaUploads(brochureKey ? [brochureKey] : [])
@@ -70,6 +71,10 @@ function ProfileEditor({ profile }: { profile?: Profile }) {
   )
 
   function finishEditing(values: ProfileFormValues, published: boolean) {
+    // Validation is asynchronous, so both halves of a double press arrive here.
+    if (isSaved.current) return
+    isSaved.current = true
+
     saveProfile({ ...normalizeFormValues(values), ...files }, published)
     if (published && !profile?.published) showPublishedToast()
     else toast.showSuccess(t("profiles.editor.savedToast"))
@@ -93,7 +98,6 @@ function ProfileEditor({ profile }: { profile?: Profile }) {
     <Button
       label={label}
       variant={published ? "primary" : "secondary"}
-      isDisabled={isSubmitSuccessful}
       onPress={() => submitForm(published)}
     />
   )

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next"
 
-import { useToast } from "@/components/toast"
+import { useToast } from "./toast"
 import { useAdapters } from "@/providers/adapters-provider"
 
 /** Returns a function that opens a URL, or says that no app handles it. */
@@ -10,6 +10,6 @@ export function useLinkOpening() {
   const toast = useToast()
 
   return async (url: string) => {
-    if (!(await links.openUrl(url))) toast.showError(t("profiles.openFailed"))
+    if (!(await links.openUrl(url))) toast.showError(t("errors.no_app"))
   }
 }
