@@ -1,13 +1,7 @@
 import { readFile } from "node:fs/promises"
-import jsQR from "jsqr"
-import { PNG } from "pngjs"
 import { listAccessibilityViolations } from "./support/accessibility.ts"
+import { decodeQrCode } from "./support/qr-code.ts"
 import { expect, test } from "./support/test.ts"
-
-function decodeQrCode(pngBytes) {
-  const { data, width, height } = PNG.sync.read(pngBytes)
-  return jsQR(new Uint8ClampedArray(data), width, height)?.data
-}
 
 async function readShowModeQrCode(app, page) {
   await app.pressButton("Show QR")

@@ -8,6 +8,7 @@ describe("getInitials", () => {
     ["Rao & Sons", "RS"],
     ["प्रिया देशमुख", "प्रि"],
     ["முருகன் கடை", "மு"],
+    ["ஸ்ரீ லட்சுமி", "ஸ்ரீ"],
     ["☕", ""],
   ])("abbreviates %s to %j", (name, expectedInitials) => {
     expect(getInitials(name)).toBe(expectedInitials)

@@ -1,7 +1,8 @@
 // A letter with its vowel signs and any consonants that a virama joins to it,
-// so that "प्रिया" gives "प्रि". Hermes has no Intl.Segmenter.
+// so that "प्रिया" gives "प्रि". Tamil joins only "ஸ்ரீ". Hermes has no
+// Intl.Segmenter.
 const FIRST_SYLLABLE_PATTERN =
-  /[\p{L}\p{N}](?:[\u094d\u09cd\u0acd\u0c4d\u0ccd]\p{L})*\p{M}*/u
+  /ஸ்ரீ|[\p{L}\p{N}](?:[\u094d\u09cd\u0acd\u0c4d\u0ccd]\p{L})*\p{M}*/u
 
 /** Two initials for a Latin name, or the first syllable in other scripts. */
 export function getInitials(name: string): string {
