@@ -1,5 +1,8 @@
-import { createTextRecord, createUriRecord } from "../../frontend/lib/ndef.ts"
 import { test } from "../support/test.ts"
+
+function createUriRecord(uri) {
+  return { tnf: 1, type: "U", payload: [0, ...Buffer.from(uri)] }
+}
 
 const TAG = {
   id: "04A23B1A7C5E80",
@@ -7,7 +10,11 @@ const TAG = {
   capacityBytes: 137,
   records: [
     createUriRecord("https://example.in/menu"),
-    createTextRecord("Chai Katta, table 4", "en"),
+    {
+      tnf: 1,
+      type: "T",
+      payload: [2, ...Buffer.from("enChai Katta, table 4")],
+    },
   ],
 }
 

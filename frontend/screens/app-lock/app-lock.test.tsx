@@ -1,6 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native"
 import { useState } from "react"
-import { Switch } from "react-native"
 import { BottomSheet } from "@/components/bottom-sheet"
 import { Button } from "@/components/button"
 import { Text } from "@/components/text"
@@ -129,14 +128,13 @@ describe("AppLockGate", () => {
 })
 
 describe("AppLockRow", () => {
-  const getSwitch = () => screen.UNSAFE_getByType(Switch)
-  const setSwitch = (value) =>
-    act(async () => fireEvent(getSwitch(), "valueChange", value))
+  const getSwitch = () => screen.getByRole("switch", { name: /App lock/ })
+  const pressSwitch = () => act(async () => fireEvent.press(getSwitch()))
 
   it("records the setting on the account", async () => {
     const { api } = await renderLock(<AppLockRow />, { appLock: false })
 
-    await setSwitch(true)
+    await pressSwitch()
 
     expect(api.getRequests("PATCH /me")).toMatchObject([
       { body: { appLock: true } },
@@ -148,13 +146,13 @@ describe("AppLockRow", () => {
       appLock: false,
     })
     act(() => adapters.network.setOnline(false))
-    await setSwitch(true)
+    await pressSwitch()
     unmount()
     adapters.biometrics.result = "cancelled"
 
     await renderWithProviders(<AppLockRow />, { adapters })
 
-    expect(screen.getByText(LOCK_TITLE)).toBeVisible()
+    expect(await screen.findByText(LOCK_TITLE)).toBeVisible()
   })
 
   it.each([true, false])(
@@ -163,9 +161,9 @@ describe("AppLockRow", () => {
       const { adapters } = await renderLock(<AppLockRow />, { appLock })
       adapters.biometrics.result = "failed"
 
-      await setSwitch(!appLock)
+      await pressSwitch()
 
-      expect(getSwitch().props.value).toBe(appLock)
+      expect(screen.getByRole("switch", { checked: appLock })).toBeVisible()
     },
   )
 
@@ -177,7 +175,7 @@ describe("AppLockRow", () => {
         biometrics: { enrolledLevel },
       })
 
-      expect(getSwitch().props.disabled).toBe(true)
+      expect(getSwitch()).toBeDisabled()
       expect(screen.getByText(/Add a fingerprint or face/)).toBeVisible()
     },
   )
