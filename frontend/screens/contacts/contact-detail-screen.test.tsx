@@ -1,6 +1,7 @@
-import { act, fireEvent, screen } from "@testing-library/react-native"
+import { screen } from "@testing-library/react-native"
 
 import { buildContact, createContactRoutes } from "@/test/contacts"
+import { pressButton } from "@/test/interactions"
 import { renderScreen } from "@/test/render"
 
 import { ContactDetailScreen } from "./contact-detail-screen"
@@ -10,11 +11,6 @@ function renderDetail(contact, contactId = contact.id) {
     params: { contactId },
     routes: createContactRoutes([contact]),
   })
-}
-
-async function pressButton(name) {
-  const button = await screen.findByRole("button", { name })
-  await act(async () => fireEvent.press(button))
 }
 
 it.each([

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native"
 
 import { buildContact, createContactRoutes } from "@/test/contacts"
+import { fillField, pressButton } from "@/test/interactions"
 import { renderScreen } from "@/test/render"
 
 import { ContactFormScreen } from "./contact-form-screen"
@@ -10,16 +11,6 @@ const sunil = buildContact()
 function renderForm(params) {
   const routes = createContactRoutes([sunil])
   return renderScreen(ContactFormScreen, { params, routes })
-}
-
-async function fillField(label, text) {
-  const field = await screen.findByLabelText(label)
-  await act(async () => fireEvent.changeText(field, text))
-}
-
-async function pressButton(name) {
-  const button = await screen.findByRole("button", { name })
-  await act(async () => fireEvent.press(button))
 }
 
 it("creates a contact from normalised input", async () => {

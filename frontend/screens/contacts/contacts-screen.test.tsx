@@ -1,8 +1,9 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native"
+import { act, screen, waitFor } from "@testing-library/react-native"
 
 import { Avatar } from "@/components/avatar"
 import { buildContact, createContactRoutes } from "@/test/contacts"
 import { createErrorResponse } from "@/test/fake-api"
+import { fillField, pressButton } from "@/test/interactions"
 import { renderScreen } from "@/test/render"
 import { useRecordEdits } from "@/services/sync/synced-records"
 
@@ -11,21 +12,12 @@ import { ContactsScreen } from "./contacts-screen"
 // Each row draws one avatar, so its calls count row renders.
 jest.mock("@/components/avatar", () => ({ Avatar: jest.fn(() => null) }))
 
+const SEARCH_LABEL = "Search name, company or phone"
 const sunil = buildContact({ name: "Sunil Rao" })
 const anita = buildContact({ name: "Anita Shah", phone: "+919123456789" })
 
 function renderContacts(contacts = [sunil, anita]) {
   return renderScreen(ContactsScreen, { routes: createContactRoutes(contacts) })
-}
-
-async function pressButton(name) {
-  const button = await screen.findByRole("button", { name })
-  await act(async () => fireEvent.press(button))
-}
-
-async function typeQuery(query) {
-  const field = await screen.findByLabelText("Search name, company or phone")
-  await act(async () => fireEvent.changeText(field, query))
 }
 
 it("offers the camera when there are no contacts", async () => {
@@ -66,7 +58,7 @@ it("lists the contacts of every page", async () => {
 it("filters by a phone number in another format", async () => {
   await renderContacts()
 
-  await typeQuery("091234-56")
+  await fillField(SEARCH_LABEL, "091234-56")
 
   expect(screen.getByText("Anita Shah")).toBeVisible()
   expect(screen.queryByText("Sunil Rao")).toBeNull()
@@ -75,7 +67,7 @@ it("filters by a phone number in another format", async () => {
 it("says when a search finds nothing", async () => {
   await renderContacts()
 
-  await typeQuery("xyz")
+  await fillField(SEARCH_LABEL, "xyz")
 
   expect(screen.getByText("No contacts found")).toBeVisible()
 })

@@ -1,7 +1,8 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native"
+import { screen, waitFor } from "@testing-library/react-native"
 
 import { createFakeAdapters } from "@/dev/fakes/fake-adapters"
 import { createContactRoutes } from "@/test/contacts"
+import { pressButton } from "@/test/interactions"
 import { renderScreen } from "@/test/render"
 
 import { VisitingCardScreen } from "./visiting-card-screen"
@@ -19,11 +20,6 @@ async function renderReview(textRecognition = {}) {
   })
   await screen.findByLabelText("Name")
   return result
-}
-
-async function pressButton(name) {
-  const button = await screen.findByRole("button", { name })
-  await act(async () => fireEvent.press(button))
 }
 
 function listFieldValues() {

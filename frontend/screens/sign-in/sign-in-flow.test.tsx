@@ -1,8 +1,9 @@
-import { act, fireEvent, screen } from "@testing-library/react-native"
+import { act, screen } from "@testing-library/react-native"
 
 import { Text } from "@/components/text"
 import { useSessionStage } from "@/services/api/account"
 import { createErrorResponse } from "@/test/fake-api"
+import { fillField, pressButton } from "@/test/interactions"
 import { renderScreen } from "@/test/render"
 import { buildToken, buildUser } from "@/test/session"
 
@@ -23,16 +24,6 @@ function Root() {
 
 function renderFlow(user, routes = {}) {
   return renderScreen(Root, { user, routes: { ...defaultRoutes, ...routes } })
-}
-
-async function pressButton(name) {
-  const button = await screen.findByRole("button", { name })
-  await act(async () => fireEvent.press(button))
-}
-
-async function fillField(label, text) {
-  const field = await screen.findByLabelText(label)
-  await act(async () => fireEvent.changeText(field, text))
 }
 
 async function submitPhone(phone = "98765 43210") {

@@ -1,0 +1,12 @@
+import { act, fireEvent, screen } from "@testing-library/react-native"
+
+/** Does not await the handler, which may itself be waiting for a dialog. */
+export async function pressButton(name) {
+  const button = await screen.findByRole("button", { name })
+  await act(async () => void fireEvent.press(button))
+}
+
+export async function fillField(label, text) {
+  const field = await screen.findByLabelText(label)
+  await act(async () => fireEvent.changeText(field, text))
+}
