@@ -12,7 +12,7 @@ function describeTapsDigest(
   { data }: Extract<Notification, { type: "taps_digest" }>,
   t: TFunction,
 ): NotificationText {
-  const { tapCount, topCardName, inactiveCardNames } = data
+  const { date, tapCount, topCardName, inactiveCardNames } = data
   const sentences = [
     topCardName &&
       t("notifications.tapsDigest.topCard", { cardName: topCardName }),
@@ -23,7 +23,7 @@ function describeTapsDigest(
       }),
   ]
   return {
-    title: t("notifications.tapsDigest.title", { count: tapCount }),
+    title: t("notifications.tapsDigest.title", { count: tapCount, date: createFormatters(t).formatShortDate(date) }),
     body: sentences.filter(Boolean).join(" "),
   }
 }

@@ -25,8 +25,8 @@ it.each([
   ],
   [
     "taps_digest",
-    { tapCount: 1234, topCardName: null, inactiveCardNames: [] },
-    "1,234 taps yesterday",
+    { date: "2027-01-10", tapCount: 1234, topCardName: null, inactiveCardNames: [] },
+    /^1,234 taps on 10 Jan/,
     { name: "Insights" },
   ],
   [
@@ -77,6 +77,7 @@ it.each([
 
 it("names inactive cards in the digest", async () => {
   const data = {
+    date: "2027-01-10",
     tapCount: 40,
     topCardName: "Counter",
     inactiveCardNames: ["Table 4", "Table 5"],
