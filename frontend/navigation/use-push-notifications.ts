@@ -12,6 +12,7 @@ import { queryKeys } from "@/services/api/query-keys"
 import { useNotificationPermission } from "@/services/push/notification-permission"
 import type { PushMessage } from "@/services/push/push-gateway"
 import { readStoredSession } from "@/services/session/stored-session"
+import { useAppLock } from "@/store/app-lock-store"
 
 import { useOpenNotification } from "./use-open-notification"
 
@@ -79,8 +80,11 @@ function useFirstPermissionRequest() {
   const storage = useAccountStorage()
   const { status, requestPermission } = useNotificationPermission()
   const { data: profiles } = useProfiles()
+  const isLocked = useAppLock((state) => state.isLocked)
   const isDue =
-    status === "requestable" && profiles?.some(({ published }) => published)
+    !isLocked &&
+    status === "requestable" &&
+    profiles?.some(({ published }) => published)
 
   useEffect(() => {
     async function requestPermissionOnce() {

@@ -5,7 +5,6 @@ import { View } from "react-native"
 
 import { Avatar } from "@/components/avatar"
 import { Button } from "@/components/button"
-import { ButtonRow } from "@/components/button-row"
 import { Surface } from "@/components/surface"
 import { Text } from "@/components/text"
 import type { Enquiry } from "@/services/api/enquiry-cache"
@@ -14,13 +13,19 @@ import { EnquiryStateBadge } from "./enquiry-state-badge"
 import { EnquiryStateButton } from "./enquiry-state-button"
 import { useCustomerLinks } from "./use-customer-links"
 
+// Two equal columns. A label that is too long for one takes the whole row.
+const BUTTON_APPEARANCE = {
+  variant: "secondary",
+  size: "small",
+  className: "min-w-[48%] max-w-full grow",
+} as const
+
 export function CustomerSummary({ enquiry }: { enquiry: Enquiry }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const { name, profileName, state } = enquiry
   const { openDialer, openWhatsApp } = useCustomerLinks(enquiry.phone)
   const phone = formatPhoneNumber(enquiry.phone)
-  const buttonProps = { variant: "secondary", size: "small" } as const
 
   return (
     <Surface className="gap-4">
@@ -41,34 +46,30 @@ export function CustomerSummary({ enquiry }: { enquiry: Enquiry }) {
           </Text>
         </View>
       </View>
-      <View className="gap-2">
-        <ButtonRow>
-          <Button
-            {...buttonProps}
-            icon="logo-whatsapp"
-            label={t("common.whatsapp")}
-            onPress={openWhatsApp}
-          />
-          <Button
-            {...buttonProps}
-            icon="call"
-            label={t("common.call")}
-            onPress={openDialer}
-          />
-        </ButtonRow>
-        <ButtonRow>
-          <Button
-            {...buttonProps}
-            icon="person-add"
-            label={t("enquiries.detail.saveContact")}
-            onPress={() =>
-              navigation.navigate("ContactForm", {
-                initialValues: { name, phone },
-              })
-            }
-          />
-          <EnquiryStateButton enquiry={enquiry} />
-        </ButtonRow>
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          {...BUTTON_APPEARANCE}
+          icon="logo-whatsapp"
+          label={t("common.whatsapp")}
+          onPress={openWhatsApp}
+        />
+        <Button
+          {...BUTTON_APPEARANCE}
+          icon="call"
+          label={t("common.call")}
+          onPress={openDialer}
+        />
+        <Button
+          {...BUTTON_APPEARANCE}
+          icon="person-add"
+          label={t("enquiries.detail.saveContact")}
+          onPress={() =>
+            navigation.navigate("ContactForm", {
+              initialValues: { name, phone },
+            })
+          }
+        />
+        <EnquiryStateButton {...BUTTON_APPEARANCE} enquiry={enquiry} />
       </View>
     </Surface>
   )

@@ -8,6 +8,7 @@ import { Skeleton } from "@/components/skeleton"
 import type { ScreenProps } from "@/navigation/route-params"
 import { useIsOffline } from "@/services/api/data-context"
 import { useEnquiry, useMarkEnquiryRead } from "@/services/api/enquiries"
+import { useAppLock } from "@/store/app-lock-store"
 
 import { CustomerSummary } from "./customer-summary"
 import { EnquiryThread } from "./enquiry-thread"
@@ -33,9 +34,11 @@ export function EnquiryDetailScreen({ route }: ScreenProps<"EnquiryDetail">) {
   const { mutate: markRead } = useMarkEnquiryRead(enquiryId)
   const isOffline = useIsOffline()
   const isUnread = query.data?.readAt === null
+  // A pressed notification opens this screen underneath the app lock.
+  const isLocked = useAppLock((state) => state.isLocked)
   useEffect(() => {
-    if (isUnread && !isOffline) markRead()
-  }, [isUnread, isOffline, markRead])
+    if (isUnread && !isOffline && !isLocked) markRead()
+  }, [isUnread, isOffline, isLocked, markRead])
 
   function handleReplied(replyText: string) {
     scrollRef.current?.scrollToEnd()

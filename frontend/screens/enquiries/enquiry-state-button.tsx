@@ -1,3 +1,4 @@
+import type { ComponentProps } from "react"
 import { useTranslation } from "react-i18next"
 
 import { Button } from "@/components/button"
@@ -6,8 +7,16 @@ import { useSetEnquiryState } from "@/services/api/enquiries"
 import type { Enquiry } from "@/services/api/enquiry-cache"
 import { getErrorMessage } from "@/services/api/error-message"
 
+type EnquiryStateButtonProps = { enquiry: Enquiry } & Pick<
+  ComponentProps<typeof Button>,
+  "variant" | "size" | "className"
+>
+
 /** Closes an open enquiry, and reopens a closed one. */
-export function EnquiryStateButton({ enquiry }: { enquiry: Enquiry }) {
+export function EnquiryStateButton({
+  enquiry,
+  ...appearance
+}: EnquiryStateButtonProps) {
   const { t } = useTranslation()
   const toast = useToast()
   const { mutate, isPending } = useSetEnquiryState(enquiry.id)
@@ -27,8 +36,7 @@ export function EnquiryStateButton({ enquiry }: { enquiry: Enquiry }) {
 
   return (
     <Button
-      variant="secondary"
-      size="small"
+      {...appearance}
       icon={isClosed ? "arrow-undo" : "checkmark-done"}
       label={
         isClosed

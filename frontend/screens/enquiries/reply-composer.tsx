@@ -54,7 +54,7 @@ export function ReplyComposer({ enquiryId, onReplied }: ReplyComposerProps) {
             readOnly={isPending}
             aria-label={t("enquiries.reply.label")}
             placeholder={t("enquiries.reply.placeholder")}
-            className="max-h-32"
+            className="max-h-32 leading-6"
           />
         </View>
         <IconButton

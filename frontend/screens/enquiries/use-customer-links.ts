@@ -1,9 +1,7 @@
 import { buildWhatsAppLink } from "@rules/whatsapp"
-import { useTranslation } from "react-i18next"
 import { Platform } from "react-native"
 
-import { useToast } from "@/components/toast"
-import { useAdapters } from "@/providers/adapters-provider"
+import { useOpenLink } from "@/components/use-open-link"
 
 function buildSmsLink(phone: string, draftText: string): string {
   // Messages on iOS expects "&" where the sms: scheme has "?".
@@ -13,19 +11,12 @@ function buildSmsLink(phone: string, draftText: string): string {
 
 /** Opens other apps for an E.164 `phone`. None of them sends by itself. */
 export function useCustomerLinks(phone: string) {
-  const { t } = useTranslation()
-  const toast = useToast()
-  const { links } = useAdapters()
-
-  async function openUrl(url: string) {
-    const isOpened = await links.openUrl(url)
-    if (!isOpened) toast.showError(t("enquiries.detail.noApp"))
-  }
+  const openLink = useOpenLink()
 
   return {
-    openDialer: () => openUrl(`tel:${phone}`),
-    openSms: (draftText: string) => openUrl(buildSmsLink(phone, draftText)),
+    openDialer: () => openLink(`tel:${phone}`),
+    openSms: (draftText: string) => openLink(buildSmsLink(phone, draftText)),
     openWhatsApp: (draftText?: string) =>
-      openUrl(buildWhatsAppLink(phone, draftText)),
+      openLink(buildWhatsAppLink(phone, draftText)),
   }
 }

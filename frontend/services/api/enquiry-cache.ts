@@ -55,7 +55,10 @@ function updatePages(
   queryClient.setQueryData(queryKey, update(state.data), {
     updatedAt: state.dataUpdatedAt,
   })
-  if (state.isInvalidated) {
+  if (state.fetchStatus === "fetching") {
+    // The response in flight can predate the change, and would undo it.
+    void queryClient.invalidateQueries({ queryKey })
+  } else if (state.isInvalidated) {
     void queryClient.invalidateQueries({ queryKey, refetchType: "none" })
   }
 }
