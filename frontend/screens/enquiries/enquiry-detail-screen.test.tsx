@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native"
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native"
 import { Platform } from "react-native"
 
 import { buildEnquiry, createEnquiryRoutes } from "@/test/enquiries"
@@ -20,7 +20,8 @@ async function renderDetail(overrides = {}) {
 }
 
 async function pressButton(name) {
-  fireEvent.press(await screen.findByRole("button", { name, disabled: false }))
+  const button = await screen.findByRole("button", { name, disabled: false })
+  await act(async () => fireEvent.press(button))
 }
 
 const typeReply = (text) =>
