@@ -6,15 +6,15 @@ import { COLORS } from "../backend/src/rules/design-tokens.ts"
 const OUTPUT_DIRECTORY = join(import.meta.dirname, "../frontend/assets")
 const { primary, accent, surface, "surface-inverse": ink } = COLORS.light
 
-/** A tap's waves above a bridge ("setu"), centred in a 100 by 100 box. */
+/** A tap's waves above a T that is a bridge ("setu") pier, in a 100 box. */
 function drawMark(waveColor: string, bridgeColor: string, scale: number) {
   return `<g transform="translate(50 50) scale(${scale}) translate(-50 -50)">
-    <g fill="none" stroke="${waveColor}" stroke-width="6.5" stroke-linecap="round">
-      <path d="M28.5 30.5a32 32 0 0 1 43 0"/>
-      <path d="M38 40.5a18 18 0 0 1 24 0"/>
+    <g fill="none" stroke="${waveColor}" stroke-width="6" stroke-linecap="round">
+      <path d="M31.5 27a28 28 0 0 1 37 0"/>
+      <path d="M40 36.5a15 15 0 0 1 20 0"/>
     </g>
     <path fill="${bridgeColor}" stroke="${bridgeColor}" stroke-width="4" stroke-linejoin="round"
-      d="M20 61Q50 43 80 61V76H68A18 15 0 0 0 32 76H20Z"/>
+      d="M22 48H78V55H73A18 18 0 0 0 55 73V81H45V73A18 18 0 0 0 27 55H22Z"/>
   </g>`
 }
 

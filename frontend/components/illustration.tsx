@@ -29,7 +29,7 @@ const COMPOSITIONS = {
   lock: { Drawing: PhoneDrawing, icon: "lock-closed" },
   offline: { Drawing: PhoneDrawing, icon: "cloud-offline" },
   search: { Drawing: TileDrawing, icon: "search" },
-  error: { Drawing: TileDrawing, icon: "alert" },
+  error: { Drawing: TileDrawing, icon: "warning" },
   orders: { Drawing: TileDrawing, icon: "cube" },
   support: { Drawing: TileDrawing, icon: "help-buoy" },
   notifications: { Drawing: TileDrawing, icon: "notifications" },

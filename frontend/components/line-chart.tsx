@@ -9,6 +9,7 @@ import { Text } from "./text"
 
 const END_POINT_RADIUS = 4.5
 const EDGE_SPACING = 6
+const HEADROOM_FACTOR = 1.05
 // The library reserves this much above the plot for labels.
 const TOP_OVERFLOW = 10
 
@@ -52,7 +53,7 @@ export function LineChart({
               value,
               hideDataPoint: index < lastIndex,
             }))}
-            maxValue={Math.max(1, ...values)}
+            maxValue={Math.max(1, ...values) * HEADROOM_FACTOR}
             width={width}
             height={height}
             initialSpacing={EDGE_SPACING}

@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack"
 import type { ComponentType } from "react"
+import { wrapInErrorBoundary } from "@/components/error-boundary"
 import { SignInFlow } from "@/screens/sign-in/sign-in-flow"
 import { useSessionStage } from "@/services/api/account"
 import type { RootStackParams } from "./route-params"
@@ -32,7 +33,10 @@ export function RootNavigator() {
 
   return (
     <>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenLayout={wrapInErrorBoundary}
+        screenOptions={{ headerShown: false }}
+      >
         {isSignedIn ? (
           SIGNED_IN_SCREENS.map(([name, component]) => (
             <Stack.Screen key={name} name={name} component={component} />

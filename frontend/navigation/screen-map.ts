@@ -5,7 +5,7 @@ import type { RootStackParams } from "./route-params"
 
 /** The component for each of a feature's routes. */
 export type ScreenMap<Params extends ParamListBase> = {
-  [Name in keyof Params & keyof RootStackParams]?: ComponentType<
+  [Name in keyof Params & keyof RootStackParams]: ComponentType<
     NativeStackScreenProps<RootStackParams, Name>
   >
 }

@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs"
+import { wrapInErrorBoundary } from "@/components/error-boundary"
 import { CardsScreen } from "@/screens/cards/cards-screen"
 import { EnquiriesScreen } from "@/screens/enquiries/enquiries-screen"
 import { HomeScreen } from "@/screens/home/home-screen"
@@ -15,6 +16,7 @@ export function TabNavigator() {
 
   return (
     <Tab.Navigator
+      screenLayout={wrapInErrorBoundary}
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false }}
     >

@@ -28,7 +28,9 @@ export async function readLanguage({
   fileStorage,
   locale,
 }: Pick<Adapters, "fileStorage" | "locale">): Promise<Language> {
-  const storedLanguage = await fileStorage.getItem(LANGUAGE_STORAGE_KEY)
+  const storedLanguage = await fileStorage
+    .getItem(LANGUAGE_STORAGE_KEY)
+    .catch(() => null)
   return (
     [storedLanguage, ...locale.getLanguageCodes()].find(isLanguage) ??
     DEFAULT_LANGUAGE

@@ -7,6 +7,7 @@ import { Skeleton } from "@/components/skeleton"
 import { Surface } from "@/components/surface"
 import { Text } from "@/components/text"
 import { useFormatters } from "@/lib/use-formatters"
+import type { Schemas } from "@/services/api/client"
 import { useEnquirySummary } from "@/services/api/enquiries"
 import { useMembership, type Membership } from "@/services/api/membership"
 
@@ -27,24 +28,32 @@ function EnquiriesTile({ now }: StatusTilesProps) {
   const { formatTimeAgo } = useFormatters()
   const { data: summary, isError } = useEnquirySummary()
 
+  function describeEnquiries({
+    unreadCount,
+    latestCreatedAt,
+  }: Schemas["EnquirySummary"]): Status {
+    if (!latestCreatedAt)
+      return {
+        value: t("home.enquiries.none"),
+        detail: t("home.enquiries.source"),
+      }
+    return {
+      value:
+        unreadCount > 0
+          ? t("home.enquiries.unread", { count: unreadCount })
+          : t("home.enquiries.allRead"),
+      detail: t("home.enquiries.latest", {
+        time: formatTimeAgo(latestCreatedAt, now),
+      }),
+    }
+  }
+
   return (
     <StatusTile
       icon="chatbubbles"
       label={t("tabs.Enquiries")}
       isError={isError}
-      status={
-        summary && {
-          value:
-            summary.unreadCount > 0
-              ? t("home.enquiries.unread", { count: summary.unreadCount })
-              : t("home.enquiries.noneUnread"),
-          detail: summary.latestCreatedAt
-            ? t("home.enquiries.latest", {
-                time: formatTimeAgo(summary.latestCreatedAt, now),
-              })
-            : t("home.enquiries.noneYet"),
-        }
-      }
+      status={summary && describeEnquiries(summary)}
       onPress={() => navigation.navigate("Tabs", { screen: "Enquiries" })}
     />
   )

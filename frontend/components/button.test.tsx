@@ -1,0 +1,15 @@
+import { fireEvent, render, screen } from "@testing-library/react-native"
+import { Button } from "./button"
+
+it.each([
+  [{}, 1],
+  [{ isBusy: true }, 0],
+  [{ isDisabled: true }, 0],
+])("with %j calls onPress %i times", (props, expectedCallCount) => {
+  const onPress = jest.fn()
+  render(<Button label="Save" onPress={onPress} {...props} />)
+
+  fireEvent.press(screen.getByRole("button", { name: "Save" }))
+
+  expect(onPress).toHaveBeenCalledTimes(expectedCallCount)
+})
