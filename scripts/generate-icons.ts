@@ -6,15 +6,15 @@ import { COLORS } from "../backend/src/rules/design-tokens.ts"
 const OUTPUT_DIRECTORY = join(import.meta.dirname, "../frontend/assets")
 const { primary, accent, surface, "surface-inverse": ink } = COLORS.light
 
-/** A tap's waves above a T that is a bridge ("setu") pier, in a 100 box. */
+/** A tap's waves above a bridge ("setu"), in a 100 by 100 box. */
 function drawMark(waveColor: string, bridgeColor: string, scale: number) {
   return `<g transform="translate(50 50) scale(${scale}) translate(-50 -50)">
     <g fill="none" stroke="${waveColor}" stroke-width="6" stroke-linecap="round">
-      <path d="M31.5 27a28 28 0 0 1 37 0"/>
-      <path d="M40 36.5a15 15 0 0 1 20 0"/>
+      <path d="M31.5 30a28 28 0 0 1 37 0"/>
+      <path d="M40 39.5a15 15 0 0 1 20 0"/>
     </g>
-    <path fill="${bridgeColor}" stroke="${bridgeColor}" stroke-width="4" stroke-linejoin="round"
-      d="M22 48H78V55H73A18 18 0 0 0 55 73V81H45V73A18 18 0 0 0 27 55H22Z"/>
+    <path fill="${bridgeColor}" stroke="${bridgeColor}" stroke-width="2" stroke-linejoin="round"
+      d="M15 56Q50 43 85 56V76H80V70a6.5 6.5 0 0 0-13 0V76H61V69a11 11 0 0 0-22 0V76H33V70a6.5 6.5 0 0 0-13 0V76H15Z"/>
   </g>`
 }
 
@@ -35,12 +35,12 @@ const ICONS = [
   {
     name: "adaptive-icon",
     size: 1024,
-    content: drawMark(primary, surface, 0.68),
+    content: drawMark(primary, surface, 0.66),
   },
   {
     name: "monochrome-icon",
     size: 1024,
-    content: drawMark(surface, surface, 0.68),
+    content: drawMark(surface, surface, 0.66),
   },
   {
     name: "notification-icon",

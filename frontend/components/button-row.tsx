@@ -8,7 +8,7 @@ export function ButtonRow({ children }: PropsWithChildren) {
       {Children.map(
         children,
         (child) =>
-          child && <View className="min-w-[30%] max-w-full grow">{child}</View>,
+          child && <View className="min-w-[28%] max-w-full grow">{child}</View>,
       )}
     </View>
   )

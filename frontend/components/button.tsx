@@ -7,7 +7,10 @@ import { Touchable } from "./touchable"
 const VARIANTS = {
   primary: { className: "rounded-control bg-primary", color: "on-primary" },
   secondary: { className: "rounded-control bg-accent-tint", color: "accent" },
-  inverse: { className: "rounded-full bg-action", color: "on-action" },
+  inverse: {
+    className: "rounded-full bg-action pl-3 pr-4",
+    color: "on-action",
+  },
   danger: { className: "rounded-control bg-danger", color: "on-danger" },
   dangerText: { className: "rounded-control", color: "danger" },
   text: { className: "rounded-control", color: "accent" },
@@ -20,7 +23,7 @@ const SIZES = {
     textVariant: "rowTitle",
   },
   small: {
-    className: "min-h-11 gap-1.5 px-3.5",
+    className: "min-h-11 gap-1.5 px-2",
     iconSize: 17,
     textVariant: "body",
   },

@@ -21,27 +21,26 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
   }
 })
 
-// An icon sets state after loading its font, which would be outside act().
+// An icon renders nothing until its font has loaded.
 jest.mock("expo-font", () => ({
   ...jest.requireActual("expo-font"),
   isLoaded: () => true,
 }))
-
-// A toast hides itself from a timer, also outside act().
-jest.mock("react-native-toast-message", () => {
-  const library = jest.requireActual("react-native-toast-message")
-  const { show } = library.default
-  library.default.show = (options) => show({ ...options, autoHide: false })
-  return library
-})
 
 // React Native's own switch, which makes Animated finish at once.
 jest.spyOn(Platform, "isDisableAnimations", "get").mockReturnValue(true)
 
 configure({ asyncUtilTimeout: 10_000 })
 
-// TanStack Query notifies components from a timer, also outside act().
+// Renders each query result at once instead of on the scheduler's next turn.
 notifyManager.setNotifyFunction((notify) => act(notify))
+
+// FlashList, the tab view and toasts set state from real timers, so React's
+// act() reminder would depend on the machine's speed. Testing Library turns it
+// off in the same way during waitFor.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false
+})
 
 const consoleMessages: string[] = []
 

@@ -1,5 +1,5 @@
 import { addCalendarDays, toIndiaTime } from "@rules/india-time"
-import { act, fireEvent, screen } from "@testing-library/react-native"
+import { screen, waitFor } from "@testing-library/react-native"
 import {
   buildCard,
   buildPage,
@@ -9,6 +9,7 @@ import {
 } from "@/test/cards"
 import { createErrorResponse } from "@/test/fake-api"
 import { buildInsights, buildTapDaily } from "@/test/insights"
+import { pressButton } from "@/test/interactions"
 import { renderScreen } from "@/test/render"
 import { HomeScreen } from "./home-screen"
 
@@ -45,10 +46,6 @@ function buildProfile(id, isLive) {
     published: isLive,
     isLive,
   }
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole("button", { name }))
 }
 
 describe("taps", () => {
@@ -106,7 +103,11 @@ describe("taps", () => {
   it("shows cached figures on launch before any request returns", async () => {
     const { api, adapters, unmount } = await renderHome()
     await screen.findByText("148")
-    await act(async () => adapters.appState.setStatus("background"))
+    await waitFor(() =>
+      expect([...adapters.fileStorage.items.values()].join()).toContain(
+        "previousTotal",
+      ),
+    )
     unmount()
     api.http.fetch = () => new Promise(() => {})
 

@@ -5,6 +5,7 @@ import { readLanguage } from "@/services/i18n"
 import { readStoredSession } from "@/services/session/stored-session"
 import { useRecordEdits } from "@/services/sync/synced-records"
 import { buildCard } from "@/test/cards"
+import { pressButton } from "@/test/interactions"
 import { renderScreen } from "@/test/render"
 import { buildUser } from "@/test/session"
 import { DeleteAccountScreen } from "./delete-account-screen"
@@ -43,7 +44,6 @@ function renderSignedIn(Component) {
 
 const pressControl = (role, name) =>
   act(async () => fireEvent.press(screen.getByRole(role, { name })))
-const pressButton = (name) => pressControl("button", name)
 const waitForSignOut = (adapters) =>
   waitFor(async () => expect(await readStoredSession(adapters)).toBeNull())
 
