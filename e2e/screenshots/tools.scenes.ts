@@ -125,6 +125,7 @@ test("lock a tag", async ({ app, page, t, capture }) => {
   await app.pressButton(t("tools.lock.action"))
   await capture("tools-lock-first-confirmation")
   await app.pressButton(t("common.continue"))
+  await page.getByRole("checkbox").click()
   await capture("tools-lock-second-confirmation")
 
   await app.pressButton(t("tools.lock.secondConfirmation.action"))

@@ -111,12 +111,14 @@ function LiveScanner({ onScan, hint, isPaused, onError }: LiveScannerProps) {
         <Text color="on-inverse" weight="semibold" className="text-center">
           {hint}
         </Text>
-        <IconButton
-          icon={isTorchOn ? "flashlight" : "flashlight-outline"}
-          label={t(isTorchOn ? "scanner.torchOff" : "scanner.torchOn")}
-          variant={isTorchOn ? "primary" : "overlay"}
-          onPress={() => setIsTorchOn(!isTorchOn)}
-        />
+        <View className="rounded-full border border-on-inverse-muted">
+          <IconButton
+            icon={isTorchOn ? "flashlight" : "flashlight-outline"}
+            label={t(isTorchOn ? "scanner.torchOff" : "scanner.torchOn")}
+            variant={isTorchOn ? "primary" : "overlay"}
+            onPress={() => setIsTorchOn(!isTorchOn)}
+          />
+        </View>
       </Viewfinder>
     </View>
   )

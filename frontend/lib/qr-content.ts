@@ -10,7 +10,7 @@ export type WebLink = {
   warning: "disguised_host" | "unencrypted" | null
 }
 
-export type QrContent =
+type QrContent =
   | { kind: "card"; code: string }
   | { kind: "link"; link: WebLink }
   | { kind: "upi"; upiId: string; payeeName: string }

@@ -8,14 +8,14 @@ import { areRecordsEqual, decodeRecords, getRecordByteLength } from "./ndef"
 
 const EMPTY_RECORD: NdefRecord = { tnf: 0, type: "", payload: [] }
 
-export type WriteRequest = {
+type WriteRequest = {
   record: NdefRecord
   publicBaseUrl: string
   /** The card whose link the owner has agreed to overwrite. */
   approvedCardCode?: string
 }
 
-export type WriteOutcome =
+type WriteOutcome =
   | { status: "written"; tag: NfcTag; replacedCardCode: string | null }
   | { status: "holds_card_link"; cardCode: string }
   | { status: "too_large"; requiredBytes: number; capacityBytes: number }

@@ -5,6 +5,7 @@ const DEFAULT_RESULTS = {
   isSupported: true,
   isEnabled: true,
   hasTagEventRegistration: true,
+  registerTagEvent: undefined,
   requestTechnology: "Ndef",
   cancelTechnologyRequest: undefined,
   getTag: { id: "04A23B" },

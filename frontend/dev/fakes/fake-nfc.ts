@@ -31,6 +31,7 @@ type FieldEvent = FakeTag | NfcSessionFailure
 export class FakeNfc implements NfcAdapter {
   hasSystemSheet = false
   settingsOpenCount = 0
+  isReaderReserved = false
   private readonly availabilityStore = createStore<NfcAvailability>(
     () => "enabled",
   )
@@ -50,6 +51,13 @@ export class FakeNfc implements NfcAdapter {
 
   subscribeToAvailability = (listener: (value: NfcAvailability) => void) =>
     this.availabilityStore.subscribe((availability) => listener(availability))
+
+  reserveReader = () => {
+    this.isReaderReserved = true
+    return () => {
+      this.isReaderReserved = false
+    }
+  }
 
   openSettings = async () => {
     this.settingsOpenCount += 1

@@ -4,6 +4,7 @@ import { EmptyState } from "@/components/empty-state"
 import { Notice } from "@/components/notice"
 import { Screen } from "@/components/screen"
 import type { ScreenProps } from "@/navigation/route-params"
+import { FinalLockDialog } from "./final-lock-dialog"
 import { NfcSessionStatus } from "./nfc-session-status"
 import { TagDetails } from "./tag-details"
 import { useNfcSession } from "./use-nfc-session"
@@ -12,7 +13,8 @@ import { useTagLocker } from "./use-tag-locker"
 export function LockTagScreen({ navigation }: ScreenProps<"LockTag">) {
   const { t } = useTranslation()
   const session = useNfcSession()
-  const { state, readTag, confirmAndLock, checkLock } = useTagLocker(session)
+  const locker = useTagLocker(session)
+  const { state } = locker
 
   function renderMainAction() {
     switch (state.step) {
@@ -21,17 +23,18 @@ export function LockTagScreen({ navigation }: ScreenProps<"LockTag">) {
           <Button
             label={t("tools.lock.read")}
             icon="radio-outline"
-            onPress={() => void readTag()}
+            onPress={() => void locker.readTag()}
             {...session.buttonState}
           />
         )
       case "review":
+      case "confirming":
         return (
           <Button
             label={t("tools.lock.action")}
             icon="lock-closed"
             variant="danger"
-            onPress={() => void confirmAndLock(state.tag)}
+            onPress={() => void locker.startConfirming(state.tag)}
             {...session.buttonState}
           />
         )
@@ -39,7 +42,7 @@ export function LockTagScreen({ navigation }: ScreenProps<"LockTag">) {
         return (
           <Button
             label={t("tools.lock.verify")}
-            onPress={() => void checkLock(state.tag)}
+            onPress={() => void locker.checkLock(state.tag)}
             {...session.buttonState}
           />
         )
@@ -59,7 +62,7 @@ export function LockTagScreen({ navigation }: ScreenProps<"LockTag">) {
               label={t("tools.lock.otherTag")}
               variant="text"
               isDisabled={session.buttonState.isDisabled}
-              onPress={() => void readTag()}
+              onPress={() => void locker.readTag()}
             />
           )}
         </>
@@ -84,6 +87,12 @@ export function LockTagScreen({ navigation }: ScreenProps<"LockTag">) {
       )}
       {state.step === "review" ? (
         <Notice tone="danger" message={t("tools.lock.warning")} />
+      ) : null}
+      {state.step === "confirming" ? (
+        <FinalLockDialog
+          onConfirm={() => void locker.lockConfirmedTag(state.tag)}
+          onCancel={() => locker.stopConfirming(state.tag)}
+        />
       ) : null}
     </Screen>
   )

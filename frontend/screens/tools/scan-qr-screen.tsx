@@ -6,7 +6,7 @@ import { Screen } from "@/components/screen"
 import { Surface } from "@/components/surface"
 import { Text } from "@/components/text"
 import { ScanSummary } from "./scan-summary"
-import { useCopyText } from "./use-copy-text"
+import { useCopyText } from "@/components/use-copy-text"
 
 export function ScanQrScreen() {
   const { t } = useTranslation()

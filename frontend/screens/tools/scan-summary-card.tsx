@@ -10,13 +10,14 @@ const TILES = {
   link: { icon: "globe-outline", tone: "blue" },
   upi: { icon: "wallet", tone: "violet" },
   contact: { icon: "person-circle", tone: "teal" },
+  text: { icon: "document-text", tone: "gray" },
 } as const
 
 type ScanSummaryCardProps = {
   kind: keyof typeof TILES
   title: string
   details?: string[]
-  children: ReactNode
+  children?: ReactNode
 }
 
 export function ScanSummaryCard({

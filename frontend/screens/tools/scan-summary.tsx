@@ -35,7 +35,13 @@ export function ScanSummary({ content }: { content: string }) {
         </ScanSummaryCard>
       )
     case "text":
-      return null
+      return (
+        <ScanSummaryCard
+          kind="text"
+          title={t("tools.scan.textTitle")}
+          details={[t("tools.scan.textDetail")]}
+        />
+      )
   }
 }
 

@@ -2,18 +2,17 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { Button } from "@/components/button"
 import { useConfirm } from "@/components/confirm"
+import { Icon } from "@/components/icon"
 import { Notice } from "@/components/notice"
 import { Text } from "@/components/text"
-import { useToast } from "@/components/toast"
+import { useOpenLink } from "@/components/use-open-link"
 import type { WebLink } from "@/lib/qr-content"
-import { useAdapters } from "@/providers/adapters-provider"
 import { ScanSummaryCard } from "./scan-summary-card"
 
 export function ScannedLink({ link }: { link: WebLink }) {
   const { t } = useTranslation()
-  const { links } = useAdapters()
   const confirm = useConfirm()
-  const toast = useToast()
+  const openLink = useOpenLink()
 
   async function confirmAndOpen() {
     const isConfirmed = await confirm({
@@ -21,16 +20,15 @@ export function ScannedLink({ link }: { link: WebLink }) {
       message: t("tools.scan.confirmMessage"),
       confirmLabel: t("tools.scan.confirmAction"),
       content: (
-        <View className="rounded-control bg-accent-tint p-3">
-          <Text variant="rowTitle" className="text-center">
+        <View className="flex-row items-center gap-2.5 rounded-control border border-divider p-3">
+          <Icon name="globe-outline" color="text-muted" />
+          <Text variant="rowTitle" className="flex-1">
             {link.host}
           </Text>
         </View>
       ),
     })
-    if (isConfirmed && !(await links.openUrl(link.url))) {
-      toast.showError(t("tools.scan.openFailed"))
-    }
+    if (isConfirmed) await openLink(link.url)
   }
 
   return (

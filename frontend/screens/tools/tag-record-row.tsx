@@ -4,7 +4,7 @@ import { IconButton } from "@/components/icon-button"
 import { IconCircle } from "@/components/icon-circle"
 import { Text } from "@/components/text"
 import type { DecodedRecord } from "@/lib/ndef"
-import { useCopyText } from "./use-copy-text"
+import { useCopyText } from "@/components/use-copy-text"
 
 const RECORD_ICONS = {
   uri: "link-outline",

@@ -7,7 +7,7 @@ import { useAdapters } from "@/providers/adapters-provider"
 import type { TagConnection } from "@/services/device/types/nfc"
 import { useNfcAvailability } from "./nfc-availability"
 
-export type NfcProblem = { title: string; message: string }
+type NfcProblem = { title: string; message: string }
 
 export type NfcSession = ReturnType<typeof useNfcSession>
 
@@ -24,6 +24,11 @@ export function useNfcSession() {
 
   // A session must not act on a tag after the owner has left the screen or app.
   useEffect(() => () => abortController.current?.abort(), [isInBackground])
+
+  useEffect(
+    () => (availability === "enabled" ? nfc.reserveReader() : undefined),
+    [availability, nfc],
+  )
 
   function reportProblem(newProblem: NfcProblem) {
     haptics.play("error")

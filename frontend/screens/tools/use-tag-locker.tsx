@@ -16,12 +16,13 @@ import { TagRecordValue } from "./tag-record-row"
 import type { NfcSession } from "./use-nfc-session"
 
 type LockState =
-  { step: "start" } | { step: "review" | "unverified" | "locked"; tag: NfcTag }
+  | { step: "start" }
+  | { step: "review" | "confirming" | "unverified" | "locked"; tag: NfcTag }
 
 export function useTagLocker(session: NfcSession) {
   const { t } = useTranslation()
   const { haptics } = useAdapters()
-  const confirmTwice = useLockConfirmations()
+  const confirmContent = useContentConfirmation()
   const [state, setState] = useState<LockState>({ step: "start" })
 
   function reportProblem(code: Exclude<LockObstacle | LockOutcome, "locked">) {
@@ -63,8 +64,16 @@ export function useTagLocker(session: NfcSession) {
     applyOutcome(tag, outcome ?? "unverified")
   }
 
-  async function confirmAndLock(tag: NfcTag) {
-    if (!(await confirmTwice(tag))) return
+  async function startConfirming(tag: NfcTag) {
+    if (await confirmContent(tag)) setState({ step: "confirming", tag })
+  }
+
+  function stopConfirming(tag: NfcTag) {
+    setState({ step: "review", tag })
+  }
+
+  async function lockConfirmedTag(tag: NfcTag) {
+    stopConfirming(tag)
     const outcome = await session.runOperation(
       t("tools.nfc.prompts.lock"),
       (connection) => lockTag(connection, tag),
@@ -73,33 +82,32 @@ export function useTagLocker(session: NfcSession) {
     else applyOutcome(tag, outcome)
   }
 
-  return { state, readTag, confirmAndLock, checkLock }
+  return {
+    state,
+    readTag,
+    startConfirming,
+    stopConfirming,
+    lockConfirmedTag,
+    checkLock,
+  }
 }
 
-function useLockConfirmations() {
+function useContentConfirmation() {
   const { t } = useTranslation()
   const confirm = useConfirm()
 
-  return async function confirmTwice(tag: NfcTag): Promise<boolean> {
-    const isFirstConfirmed = await confirm({
+  return function confirmContent(tag: NfcTag): Promise<boolean> {
+    return confirm({
       title: t("tools.lock.firstConfirmation.title"),
       message: t("tools.lock.firstConfirmation.message", { id: tag.id }),
       confirmLabel: t("common.continue"),
       content: (
-        <View className="gap-2 rounded-control bg-accent-tint p-3">
+        <View className="gap-2 rounded-control border border-divider p-3">
           {decodeRecords(tag.records).map((record, index) => (
             <TagRecordValue key={index} record={record} />
           ))}
         </View>
       ),
-    })
-    if (!isFirstConfirmed) return false
-
-    return confirm({
-      title: t("tools.lock.secondConfirmation.title"),
-      message: t("tools.lock.secondConfirmation.message"),
-      confirmLabel: t("tools.lock.secondConfirmation.action"),
-      isDestructive: true,
     })
   }
 }

@@ -4,16 +4,16 @@ import * as ImagePicker from "expo-image-picker"
 import { extractTextFromImage } from "expo-text-extractor"
 import { PixelRatio, Platform } from "react-native"
 import { captureRef } from "react-native-view-shot"
-import { disk, UploadType } from "@/test/expo-file-system"
+import * as mockFileSystem from "@/test/expo-file-system"
 import { createDocumentPickerAdapter } from "./document-picker"
 import { createFileTransferAdapter } from "./file-transfer"
 import { createPhotoPickerAdapter } from "./photo-picker"
 import { createTextRecognitionAdapter } from "./text-recognition"
 import { createViewCaptureAdapter } from "./view-capture"
 
-jest.mock("expo-file-system", () =>
-  jest.requireActual("@/test/expo-file-system"),
-)
+const { disk, UploadType } = mockFileSystem
+
+jest.mock("expo-file-system", () => mockFileSystem)
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }))
 jest.mock("expo-text-extractor", () => ({ extractTextFromImage: jest.fn() }))
 jest.mock("react-native-view-shot", () => ({ captureRef: jest.fn() }))

@@ -24,6 +24,14 @@ it("reports a phone without NFC as unsupported", async () => {
   expect(await createNfcAdapter().getAvailability()).toBe("unsupported")
 })
 
+it("reserves the reader on Android only", () => {
+  createNfcAdapter().reserveReader()
+
+  expect(nativeNfc.registerTagEvent).toHaveBeenCalledTimes(
+    Platform.select({ android: 1, ios: 0 }),
+  )
+})
+
 it("reads a tag's id, access, capacity and records", async () => {
   const ndefMessage = [{ tnf: 1, type: [0x55], id: [], payload: [4, 97] }]
   setNativeResult("getNdefMessage", { ndefMessage })

@@ -15,17 +15,21 @@ import type {
 /** Android would wait for a tag indefinitely. */
 const TAG_TIMEOUT_MS = 30_000
 
-const READER_MODE_FLAGS =
-  ReaderFlag.FLAG_READER_NFC_A |
-  ReaderFlag.FLAG_READER_NFC_B |
-  ReaderFlag.FLAG_READER_NFC_F |
-  ReaderFlag.FLAG_READER_NFC_V
+/** Unlike intent dispatch, reader mode does not pause the activity. */
+const READER_MODE_OPTIONS = {
+  isReaderModeEnabled: true,
+  readerModeFlags:
+    ReaderFlag.FLAG_READER_NFC_A |
+    ReaderFlag.FLAG_READER_NFC_B |
+    ReaderFlag.FLAG_READER_NFC_F |
+    ReaderFlag.FLAG_READER_NFC_V,
+}
 
 /** Android errors carry only the name of the Java exception. */
 const ANDROID_TAG_LOST_PATTERN = /TagLostException|IOException|out of date/
 
 export function createNfcAdapter(): NfcAdapter {
-  // The library allows one session, and takes 1 s to release it on Android.
+  // The library allows one session, which can take 1 s to release on Android.
   let previousRelease = Promise.resolve()
 
   // The library holds one listener for each event.
@@ -48,6 +52,13 @@ export function createNfcAdapter(): NfcAdapter {
     subscribeToAvailability(listener) {
       listeners.add(listener)
       return () => void listeners.delete(listener)
+    },
+
+    reserveReader() {
+      // On iOS this call would open the system's sheet.
+      if (Platform.OS !== "android") return () => {}
+      void NfcManager.registerTagEvent(READER_MODE_OPTIONS)
+      return () => void NfcManager.unregisterTagEvent()
     },
 
     async openSettings() {
@@ -85,9 +96,7 @@ function waitForTag(promptMessage: string, signal: AbortSignal) {
     signal.addEventListener("abort", () => reject(new NfcError.UserCancel()))
     NfcManager.requestTechnology(technologies, {
       alertMessage: promptMessage,
-      // Unlike intent dispatch, reader mode does not pause the activity.
-      isReaderModeEnabled: true,
-      readerModeFlags: READER_MODE_FLAGS,
+      ...READER_MODE_OPTIONS,
     }).then(resolve, reject)
   }).finally(() => clearTimeout(timer))
 }

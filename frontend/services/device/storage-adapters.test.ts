@@ -1,11 +1,11 @@
 import * as SecureStore from "expo-secure-store"
-import { disk } from "@/test/expo-file-system"
+import * as mockFileSystem from "@/test/expo-file-system"
 import { createFileStorage } from "./file-storage"
 import { createSecureStorage } from "./secure-storage"
 
-jest.mock("expo-file-system", () =>
-  jest.requireActual("@/test/expo-file-system"),
-)
+const { disk } = mockFileSystem
+
+jest.mock("expo-file-system", () => mockFileSystem)
 jest.mock("expo-secure-store", () => ({
   AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 3,
   getItemAsync: jest.fn(),

@@ -43,6 +43,8 @@ export type NfcAdapter = {
   subscribeToAvailability: (
     listener: (availability: NfcAvailability) => void,
   ) => Unsubscribe
+  /** Until released, Android does not open the link on a tag that it meets. */
+  reserveReader: () => Unsubscribe
   openSettings: () => Promise<void>
   /** Waits for a tag, runs `operation` on it and releases it. Never rejects. */
   runSession: <Value>(

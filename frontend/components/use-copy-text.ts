@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next"
-import { useToast } from "@/components/toast"
+import { useToast } from "./toast"
 import { useAdapters } from "@/providers/adapters-provider"
 
 export function useCopyText() {
