@@ -2,6 +2,7 @@ import type { TFunction } from "i18next"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
+import type { Schemas } from "@/services/api/client"
 import { translateErrorCode } from "@/services/api/error-message"
 import type { RejectedEdit } from "@/services/sync/edit"
 
@@ -48,7 +49,9 @@ function describeChanges(changes: object, t: TFunction): string[] {
   const typedLines = TYPED_FIELDS.filter((field) => values[field]).map(
     (field) => `${t(`rejectedEdits.fields.${field}`)}: ${values[field]}`,
   )
-  return [...stateLines, ...pickedLines, ...typedLines]
+  const links = (values.links ?? []) as Schemas["Profile"]["links"]
+  const linkLines = links.map(({ label, url }) => `${label}: ${url}`)
+  return [...stateLines, ...typedLines, ...pickedLines, ...linkLines]
 }
 
 export function RejectedEditSummary({ edit }: { edit: RejectedEdit }) {

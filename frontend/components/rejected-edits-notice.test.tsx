@@ -1,7 +1,8 @@
-import { act, fireEvent, screen } from "@testing-library/react-native"
+import { act, screen } from "@testing-library/react-native"
 
 import { useRecordEdits } from "@/services/sync/synced-records"
 import { buildContact, createContactRoutes } from "@/test/contacts"
+import { pressButton } from "@/test/interactions"
 import { renderScreen } from "@/test/render"
 
 import { RejectedEditsNotice } from "./rejected-edits-notice"
@@ -18,7 +19,7 @@ async function renderRejectedEdit() {
   await act(async () =>
     edits.updateRecord(staleContact, { notes: "Pay Friday" }),
   )
-  fireEvent.press(await screen.findByText("1 change was not saved"))
+  await pressButton("1 change was not saved")
 }
 
 it("names the record, the cause and the text that was not saved", async () => {
@@ -31,9 +32,8 @@ it("names the record, the cause and the text that was not saved", async () => {
 
 it("disappears once the owner has read it", async () => {
   await renderRejectedEdit()
-  const button = await screen.findByRole("button", { name: "Got it" })
 
-  await act(async () => fireEvent.press(button))
+  await pressButton("Got it")
 
   expect(screen.queryByText("1 change was not saved")).toBeNull()
 })

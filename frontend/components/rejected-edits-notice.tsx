@@ -1,7 +1,9 @@
-import { useState } from "react"
+import { useFocusEffect } from "@react-navigation/native"
+import { useCallback, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
+import { useDataContext } from "@/services/api/data-context"
 import {
   useHasUnstoredEdits,
   useRejectedEdits,
@@ -12,7 +14,27 @@ import { Button } from "./button"
 import { Icon } from "./icon"
 import { RejectedEditSummary } from "./rejected-edit-summary"
 import { Text } from "./text"
+import { useToast } from "./toast"
 import { Touchable } from "./touchable"
+
+/** Replaces the "Saved" toast that the rejected edit may still be showing. */
+function useRejectionToast() {
+  const { t } = useTranslation()
+  const toast = useToast()
+  const { store } = useDataContext().scope.editQueue
+
+  useFocusEffect(
+    useCallback(
+      () =>
+        store.subscribe(({ rejectedEdits }, previousState) => {
+          if (rejectedEdits.length > previousState.rejectedEdits.length) {
+            toast.showError(t("rejectedEdits.toast"))
+          }
+        }),
+      [store, t, toast],
+    ),
+  )
+}
 
 /** Stays on every screen until the owner has read what was not applied. */
 export function RejectedEditsNotice() {
@@ -20,6 +42,7 @@ export function RejectedEditsNotice() {
   const { rejectedEdits, dismissRejectedEdits } = useRejectedEdits()
   const [isSheetVisible, setIsSheetVisible] = useState(false)
   const hasUnstoredEdits = useHasUnstoredEdits()
+  useRejectionToast()
 
   if (hasUnstoredEdits) {
     return (

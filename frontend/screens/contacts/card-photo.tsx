@@ -7,7 +7,10 @@ import type { LocalPhoto } from "@/services/device/types/files"
 export function CardPhoto({ photo }: { photo: LocalPhoto }) {
   const { t } = useTranslation()
   return (
-    <View className="h-44 overflow-hidden rounded-card bg-surface-muted">
+    <View
+      className="h-44 max-w-full self-center overflow-hidden rounded-card border border-divider bg-surface-muted"
+      style={{ aspectRatio: photo.width / photo.height }}
+    >
       <Image
         source={{ uri: photo.uri }}
         alt={t("contacts.card.photo")}

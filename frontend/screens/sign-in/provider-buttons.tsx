@@ -1,3 +1,4 @@
+import { DELETION_DELAY_DAYS } from "@rules/account-limits"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
@@ -22,7 +23,13 @@ function SessionEndNotice() {
   const { t } = useTranslation()
   const endReason = useSessionEndReason()
   if (endReason !== "expired" && endReason !== "deleted") return null
-  return <Notice message={t(`signIn.sessionEnded.${endReason}`)} />
+  return (
+    <Notice
+      message={t(`signIn.sessionEnded.${endReason}`, {
+        dayCount: DELETION_DELAY_DAYS,
+      })}
+    />
+  )
 }
 
 export function ProviderButtons() {

@@ -1,5 +1,5 @@
 import type { Tone } from "@rules/design-tokens"
-import { View } from "react-native"
+import { useWindowDimensions, View } from "react-native"
 
 import { Icon, type IconName } from "@/components/icon"
 import { IconTile } from "@/components/icon-tile"
@@ -27,10 +27,19 @@ const DESTINATION_TILES: Tile[] = [
   },
 ]
 
+const COMPACT_WINDOW_HEIGHT = 760
+
 /** A card surrounded by the destinations that it can open. */
 export function SignInArtwork() {
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT
+
   return (
-    <View aria-hidden className="h-72 w-80 items-center justify-center">
+    <View
+      aria-hidden
+      className="h-72 w-80 items-center justify-center"
+      // A transform does not change the layout, so the margin frees the space.
+      style={isCompact && { transform: [{ scale: 0.7 }], marginVertical: -48 }}
+    >
       <View className="absolute h-64 w-64 rounded-full bg-surface opacity-50" />
       <View className="absolute h-32 w-52 rotate-6 rounded-card bg-primary" />
       <View className="h-32 w-52 -rotate-6 justify-between rounded-card bg-surface-inverse p-4">

@@ -17,6 +17,10 @@ import type { SignInScreenProps } from "./sign-in-routes"
 import { StepIntroduction } from "./step-introduction"
 import { useCountdown } from "./use-countdown"
 
+function isWrongCodeError(error: unknown): boolean {
+  return error instanceof ApiError && error.code === "wrong_code"
+}
+
 export function VerificationCodeScreen({
   navigation,
   route: { params },
@@ -30,11 +34,14 @@ export function VerificationCodeScreen({
     params.resendAfterSeconds,
   )
   const error = verifyPhone.error ?? sendCode.error
-  const isCodeWrong = error instanceof ApiError && error.code === "wrong_code"
 
   function submitCode(completeCode: string) {
     sendCode.reset()
-    verifyPhone.mutate(completeCode)
+    verifyPhone.mutate(completeCode, {
+      onError: (verifyError) => {
+        if (isWrongCodeError(verifyError)) setCode("")
+      },
+    })
   }
 
   function changeCode(newCode: string) {
@@ -77,7 +84,7 @@ export function VerificationCodeScreen({
       <CodeInput
         label={t("signIn.code.label")}
         value={code}
-        hasError={isCodeWrong}
+        hasError={isWrongCodeError(error)}
         onChange={changeCode}
       />
       {error && <Notice tone="danger" message={getErrorMessage(error, t)} />}

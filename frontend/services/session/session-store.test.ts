@@ -117,6 +117,16 @@ describe("a 401 response", () => {
   })
 })
 
+it("notices by itself that an unreachable server has recovered", async () => {
+  api.setReachable(false)
+  await device.refetchRecords()
+  api.setReachable(true)
+
+  await advanceTime(15_000)
+
+  expect(device.getScope().state.getState().isServerReachable).toBe(true)
+})
+
 describe("returning to the foreground", () => {
   async function returnToForeground() {
     device.appState.setStatus("background")
