@@ -62,6 +62,8 @@ export async function downloadMedia({
   response.type(getMediaKind(media.key) === "pdf" ? "pdf" : "jpeg").set({
     // No shared cache may keep a file, because unpublishing makes it private.
     "Cache-Control": "private, max-age=86400, immutable",
+    // The API's stricter policy can block a browser's own PDF viewer.
+    "Content-Security-Policy": "frame-ancestors 'none'",
     "Content-Length": String(file.byteCount),
   })
   pipeline(file.stream, response, (err) => {

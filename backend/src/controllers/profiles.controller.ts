@@ -144,14 +144,15 @@ export async function updateProfile(
   return serializeProfile(row, dependencies.config)
 }
 
-export async function deleteProfile({
-  database,
-  params: { id },
-  user,
-}: OwnerContext<{ params: IdParams }>): Promise<void> {
-  const outcome = await deleteProfileRow(database, { ownerId: user.id, id })
-  if (outcome === "not_found") throw new NotFoundError("Profile")
-  if (outcome === "in_use") {
+export async function deleteProfile(
+  context: OwnerContext<{ params: IdParams }>,
+): Promise<void> {
+  const { id, ownerId, suspensionReason } = await getProfile(context)
+  // Deletion would free the suspended address for a new profile of this owner.
+  if (suspensionReason !== null) {
+    throw new ApiError(409, "profile_suspended", `Profile ${id} is suspended`)
+  }
+  if (!(await deleteProfileRow(context.database, { ownerId, id }))) {
     throw new ApiError(409, "profile_in_use", `A card opens profile ${id}`)
   }
 }

@@ -1,4 +1,5 @@
 import type { VisibleProfile } from "../repositories/public-profiles.repository.ts"
+import { COLORS, TONES } from "../rules/design-tokens.ts"
 import { getMediaPath } from "../rules/media.ts"
 import { getProfileHeadings, getProfilePath } from "../rules/profile-display.ts"
 import { EnquiryForm } from "./enquiry-form.tsx"
@@ -16,7 +17,7 @@ type ProfilePageProps = { profile: VisibleProfile; baseUrl: string }
 
 // Every image has a fixed box, so that nothing moves while images load.
 const STYLES = `
-.cover{height:168px;margin:-16px -16px 0;overflow:hidden;background:radial-gradient(circle at 25% 110%,var(--primary),transparent 60%),radial-gradient(circle at 100% 0,#c2410c,transparent 70%),#7c3a12}
+.cover{height:168px;margin:-16px -16px 0;overflow:hidden;background:radial-gradient(circle at 25% 110%,var(--primary),transparent 60%),radial-gradient(circle at 100% 0,${TONES.orange.icon},transparent 70%),${COLORS.light.accent}}
 .cover img,.avatar img,.gallery img{width:100%;height:100%;object-fit:cover}
 .avatar{position:relative;display:grid;place-items:center;width:104px;height:104px;margin:-52px 0 6px -4px;overflow:hidden;border:4px solid var(--background);border-radius:50%;background:var(--surface-inverse);color:var(--primary);font-size:2rem;font-weight:700}
 .details{display:grid;gap:6px;padding:0;list-style:none;color:var(--text-muted);font-size:.9375rem}

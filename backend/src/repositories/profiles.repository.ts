@@ -135,20 +135,20 @@ export async function updateProfileFields(
   return rows[0]
 }
 
-/** The foreign keys of cards and their time windows cause "in_use". */
+/** Returns false when a foreign key of a card or time window prevents it. */
 export async function deleteProfileRow(
   database: Queryable,
   { ownerId, id }: ProfileId,
-): Promise<"deleted" | "not_found" | "in_use"> {
+): Promise<boolean> {
   try {
-    const { rowCount } = await database.query(
+    await database.query(
       "DELETE FROM profiles WHERE owner_id = $1 AND id = $2",
       [ownerId, id],
     )
-    return rowCount ? "deleted" : "not_found"
+    return true
   } catch (error) {
     const code = error instanceof pg.DatabaseError && error.code
-    if (code === FOREIGN_KEY_VIOLATION) return "in_use"
+    if (code === FOREIGN_KEY_VIOLATION) return false
     throw error
   }
 }

@@ -3,6 +3,7 @@ import { beforeEach, describe, expect, it } from "vitest"
 
 import { setProfileSuspension } from "../repositories/profiles.repository.ts"
 import { MAX_PROFILE_COUNT } from "../rules/profile-limits.ts"
+import { createCard } from "../test/cards.factories.ts"
 import { uploadPdf, uploadPhoto } from "../test/media.factories.ts"
 import { createProfile, patchProfile } from "../test/profiles.factories.ts"
 import { setUpTestServer } from "../test/test-server.ts"
@@ -229,14 +230,25 @@ describe("DELETE /profiles/:id", () => {
 
   it("returns 409 profile_in_use while a card opens the profile", async () => {
     const { id } = await createProfile(owner)
-    await server.pool.query(
-      `INSERT INTO cards (code, kind, owner_id, state, name, dest_type, dest_value, profile_id)
-       VALUES ('7KQ4M2XD9RTA', 'nfc_card', $1, 'paused', 'Counter', 'profile', '', $2)`,
-      [owner.id, id],
-    )
+    await createCard(server, owner, { destType: "profile", profileId: id })
 
     const response = await owner.api.delete(`/profiles/${id}`)
 
     expect(response.body.code).toBe("profile_in_use")
+  })
+
+  it("returns 409 profile_suspended during a suspension", async () => {
+    const { id, slug } = await createProfile(owner)
+    await setProfileSuspension(server.pool, slug, "Spam")
+
+    const response = await owner.api.delete(`/profiles/${id}`)
+
+    expect(response.body.code).toBe("profile_suspended")
+  })
+
+  it("returns 404 for another owner's profile", async () => {
+    const { id } = await createProfile(await server.signInOwner())
+
+    expect((await owner.api.delete(`/profiles/${id}`)).status).toBe(404)
   })
 })

@@ -20,12 +20,15 @@ export function PublishedProfileCard({ profile }: { profile: Profile }) {
   const navigation = useNavigation()
   const cardCount = useProfileCards(profile.id).length
   const { heading, subheading } = getProfileHeadings(profile)
+  const { enquiryCount } = profile
   const params = { profileId: profile.id }
   const isSuspended = profile.suspensionReason !== null
   const usage = [
     cardCount > 0 && t("profiles.cardCount", { count: cardCount }),
-    t("profiles.enquiryCount", { count: profile.enquiryCount }),
+    enquiryCount > 0 && t("profiles.enquiryCount", { count: enquiryCount }),
   ]
+    .filter(Boolean)
+    .join(" · ")
 
   return (
     <Surface isPadded={false}>
@@ -49,7 +52,7 @@ export function PublishedProfileCard({ profile }: { profile: Profile }) {
             {heading}
           </Text>
           {subheading ? <Text color="text-muted">{subheading}</Text> : null}
-          <Text variant="secondary">{usage.filter(Boolean).join(" · ")}</Text>
+          {usage ? <Text variant="secondary">{usage}</Text> : null}
         </View>
         <SuspensionNotice profile={profile} />
         {!isSuspended && (

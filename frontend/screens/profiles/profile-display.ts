@@ -14,6 +14,9 @@ const LINK_ICONS: Record<LinkKind, IconName> = {
   website: "globe-outline",
 }
 
+/** A longer heading does not fit on one line in a title's font size. */
+export const LONG_HEADING_LENGTH = 22
+
 export function getLinkIcon(url: string): IconName {
   return LINK_ICONS[getLinkKind(url)]
 }

@@ -12,7 +12,7 @@ import { Dialog } from "@/components/dialog"
 import { IconButton } from "@/components/icon-button"
 import { ListRow } from "@/components/list-row"
 import { useToast } from "@/components/toast"
-import { useLinkOpening } from "@/components/use-link-opening"
+import { useOpenLink } from "@/components/use-open-link"
 import type { Card } from "@/services/api/cards"
 import type { Profile } from "@/services/api/profiles"
 import { useRecordEdits } from "@/services/sync/synced-records"
@@ -51,7 +51,7 @@ export function ProfileMenu({ profile, variant, onDeleted }: ProfileMenuProps) {
   const navigation = useNavigation()
   const confirm = useConfirm()
   const toast = useToast()
-  const openLink = useLinkOpening()
+  const openLink = useOpenLink()
   const cards = useProfileCards(profile.id)
   const { publishProfile, unpublishProfile } = useProfilePublishing()
   const { deleteRecord } = useRecordEdits("profiles")
@@ -60,6 +60,9 @@ export function ProfileMenu({ profile, variant, onDeleted }: ProfileMenuProps) {
   )
   const closeOverlay = () => setOverlay(null)
   const name = getProfileHeadings(profile).heading
+
+  // Neither publishing nor deletion is possible during a suspension.
+  if (profile.suspensionReason !== null) return null
 
   async function handleUnpublish() {
     const isInUse = cards.length > 0

@@ -18,12 +18,12 @@ import { Notice } from "@/components/notice"
 import { SectionHeader } from "@/components/section-header"
 import { Text } from "@/components/text"
 import { useToast } from "@/components/toast"
-import { useLinkOpening } from "@/components/use-link-opening"
+import { useOpenLink } from "@/components/use-open-link"
 import { getErrorMessage } from "@/services/api/error-message"
 import { useFileSharing } from "@/services/api/file-sharing"
 import type { Profile } from "@/services/api/profiles"
 
-import { getLinkIcon } from "./profile-display"
+import { getLinkIcon, LONG_HEADING_LENGTH } from "./profile-display"
 import { ProfileAvatar, ProfileCover } from "./profile-pictures"
 
 type SectionProps = { profile: Profile }
@@ -32,7 +32,7 @@ function ContactButtons({
   profile: { phone, whatsapp, address },
 }: SectionProps) {
   const { t } = useTranslation()
-  const openLink = useLinkOpening()
+  const openLink = useOpenLink()
   const buttons = [
     { icon: "call", label: t("common.call"), url: phone && `tel:${phone}` },
     {
@@ -81,7 +81,7 @@ function DetailLine({ icon, text }: { icon: IconName; text: string }) {
 function LinkList({ profile: { links, brochureKey, email } }: SectionProps) {
   const { t } = useTranslation()
   const toast = useToast()
-  const openLink = useLinkOpening()
+  const openLink = useOpenLink()
   const fileSharing = useFileSharing()
   if (links.length === 0 && !brochureKey && !email) return null
 
@@ -167,7 +167,10 @@ export function ProfilePagePreview({ profile }: SectionProps) {
         <View className="-mt-12 mb-1 ml-3 self-start rounded-full bg-background p-1">
           <ProfileAvatar profile={profile} size={88} />
         </View>
-        <Text role="heading" variant="title">
+        <Text
+          role="heading"
+          variant={heading.length > LONG_HEADING_LENGTH ? "heading" : "title"}
+        >
           {heading}
         </Text>
         {subheading ? <Text color="text-muted">{subheading}</Text> : null}

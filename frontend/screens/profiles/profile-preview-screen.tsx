@@ -46,19 +46,20 @@ export function ProfilePreviewScreen({
                 label={t("common.edit")}
                 onPress={() => navigation.navigate("ProfileEditor", params)}
               />
-              {profile.published ? (
-                <Button
-                  icon="share-social"
-                  label={t("common.share")}
-                  onPress={() => navigation.navigate("ShareProfile", params)}
-                />
-              ) : (
-                <Button
-                  icon="globe-outline"
-                  label={t("profiles.publish")}
-                  onPress={() => publishProfile(profile)}
-                />
-              )}
+              {profile.suspensionReason === null &&
+                (profile.published ? (
+                  <Button
+                    icon="share-social"
+                    label={t("common.share")}
+                    onPress={() => navigation.navigate("ShareProfile", params)}
+                  />
+                ) : (
+                  <Button
+                    icon="globe-outline"
+                    label={t("profiles.publish")}
+                    onPress={() => publishProfile(profile)}
+                  />
+                ))}
             </ButtonRow>
           }
         >

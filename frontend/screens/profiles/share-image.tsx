@@ -8,7 +8,7 @@ import { QrCode } from "@/components/qr-code"
 import { Text } from "@/components/text"
 import type { Profile } from "@/services/api/profiles"
 
-import { removeUrlScheme } from "./profile-display"
+import { LONG_HEADING_LENGTH, removeUrlScheme } from "./profile-display"
 import { ProfileAvatar, ProfileCover } from "./profile-pictures"
 
 /** In pixels. Instagram and WhatsApp show 4:5 without cropping. */
@@ -17,7 +17,6 @@ export const SHARE_IMAGE_SIZE = { width: 1080, height: 1350 }
 // Lengths below are in hundredths of the width, so that every phone produces
 // the same picture.
 const HEIGHT_IN_UNITS = 125
-const LONG_HEADING_LENGTH = 22
 
 type ShareImageProps = { profile: Profile; width: number; ref: Ref<View> }
 

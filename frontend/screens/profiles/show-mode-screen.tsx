@@ -12,7 +12,7 @@ import { Touchable } from "@/components/touchable"
 import type { ScreenProps } from "@/navigation/route-params"
 import type { Profile } from "@/services/api/profiles"
 
-import { removeUrlScheme } from "./profile-display"
+import { LONG_HEADING_LENGTH, removeUrlScheme } from "./profile-display"
 import { ShareableProfileLoader } from "./profile-loader"
 import { ProfileAvatar } from "./profile-pictures"
 import { useBrightDisplay } from "./use-bright-display"
@@ -45,13 +45,13 @@ function FullScreenQr({ profile, onClose }: FullScreenQrProps) {
         <ProfileAvatar profile={profile} size={Math.min(76, height * 0.09)} />
         <Text
           {...textProps}
-          variant="title"
+          variant={heading.length > LONG_HEADING_LENGTH ? "section" : "title"}
           className="mt-2"
           style={TEXT_STYLE}
         >
           {heading}
         </Text>
-        <Text {...textProps} numberOfLines={1} style={MUTED_TEXT_STYLE}>
+        <Text {...textProps} style={MUTED_TEXT_STYLE}>
           {subheading}
         </Text>
         <QrCode

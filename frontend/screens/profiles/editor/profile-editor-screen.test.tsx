@@ -128,7 +128,7 @@ describe("an existing profile", () => {
     const { api } = await renderEditor(buildProfile())
     api.setRoutes({ "GET /profiles/slug-suggestion": { slug: "chai-2" } })
     await enterText("Page address", "chai")
-    await screen.findByText("Someone already has chai.", {}, LOOKUP_WAIT)
+    await screen.findByText("“chai” is already taken.", {}, LOOKUP_WAIT)
 
     await pressRow("Use chai-2")
 

@@ -94,26 +94,28 @@ function ProfileEditor({ profile }: { profile?: Profile }) {
     )
   }
 
-  const renderSaveButton = (label: string, published: boolean) => (
-    <Button
-      label={label}
-      variant={published ? "primary" : "secondary"}
-      onPress={() => submitForm(published)}
-    />
-  )
-
   return (
     <Screen
       title={t(
         profile ? "profiles.editor.editTitle" : "profiles.editor.newTitle",
       )}
       footer={
-        profile?.published ? (
-          renderSaveButton(t("profiles.editor.saveChanges"), true)
+        profile && (profile.published || profile.suspensionReason !== null) ? (
+          <Button
+            label={t("profiles.editor.saveChanges")}
+            onPress={() => submitForm(profile.published)}
+          />
         ) : (
           <ButtonRow>
-            {renderSaveButton(t("profiles.editor.saveDraft"), false)}
-            {renderSaveButton(t("profiles.publish"), true)}
+            <Button
+              variant="secondary"
+              label={t("profiles.editor.saveDraft")}
+              onPress={() => submitForm(false)}
+            />
+            <Button
+              label={t("profiles.publish")}
+              onPress={() => submitForm(true)}
+            />
           </ButtonRow>
         )
       }
