@@ -1,5 +1,5 @@
-import { FlashList } from "@shopify/flash-list"
-import type { ReactElement, ReactNode } from "react"
+import { FlashList, type FlashListRef } from "@shopify/flash-list"
+import { useEffect, useRef, type ReactElement, type ReactNode } from "react"
 import { View } from "react-native"
 import { Divider } from "./divider"
 import { useContentBottomPadding } from "./screen"
@@ -17,6 +17,8 @@ type GroupedListProps<Item> = {
   onEndReached?: () => void
   isLoadingMore?: boolean
   extraData?: unknown
+  /** Scrolls to the top when it changes, as a search query does. */
+  scrollResetKey?: string
   /** False spaces the items apart, for items that are cards themselves. */
   isGrouped?: boolean
 }
@@ -29,12 +31,18 @@ export function GroupedList<Item>({
   footer,
   empty,
   onRefresh,
+  scrollResetKey,
   isLoadingMore = false,
   isGrouped = true,
   ...listProps
 }: GroupedListProps<Item>) {
   const refreshControl = useRefreshControl(onRefresh)
   const paddingBottom = useContentBottomPadding()
+  const listRef = useRef<FlashListRef<Item>>(null)
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false })
+  }, [scrollResetKey])
 
   function renderCell({ item, index }: { item: Item; index: number }) {
     const isFirst = index === 0
@@ -55,6 +63,7 @@ export function GroupedList<Item>({
   return (
     <FlashList
       {...listProps}
+      ref={listRef}
       data={data}
       renderItem={renderCell}
       ListHeaderComponent={

@@ -35,18 +35,16 @@ configure({ asyncUtilTimeout: 10_000 })
 // Renders each query result at once instead of on the scheduler's next turn.
 notifyManager.setNotifyFunction((notify) => act(notify))
 
-// FlashList, the tab view and toasts set state from real timers, so React's
-// act() reminder would depend on the machine's speed. Testing Library turns it
-// off in the same way during waitFor.
-beforeEach(() => {
-  globalThis.IS_REACT_ACT_ENVIRONMENT = false
-})
+// FlashList, the tab view and toasts set state from real timers, so whether
+// React prints this test-only reminder depends on the machine's speed.
+const ACT_REMINDER = "inside a test was not wrapped in act(...)"
 
 const consoleMessages: string[] = []
 
 for (const method of ["warn", "error"] as const) {
   console[method] = (...values) => {
-    consoleMessages.push(`console.${method}: ${format(...values)}`)
+    const message = `console.${method}: ${format(...values)}`
+    if (!message.includes(ACT_REMINDER)) consoleMessages.push(message)
   }
 }
 
