@@ -1,4 +1,4 @@
-import { act, screen } from "@testing-library/react-native"
+import { act, fireEvent, screen } from "@testing-library/react-native"
 
 import { Text } from "@/components/text"
 import { useSessionStage } from "@/services/api/account"
@@ -26,6 +26,13 @@ function renderFlow(user, routes = {}) {
   return renderScreen(Root, { user, routes: { ...defaultRoutes, ...routes } })
 }
 
+// Outside act(), since the account's providers load after it would have ended.
+async function startSignIn() {
+  fireEvent.press(
+    await screen.findByRole("button", { name: "Continue with Google" }),
+  )
+}
+
 async function submitPhone(phone = "98765 43210") {
   await fillField("Mobile number", phone)
   await pressButton("Send code")
@@ -39,7 +46,7 @@ describe("sign-in", () => {
   it("takes a verified owner straight to Home", async () => {
     await renderFlow(null)
 
-    await pressButton("Continue with Google")
+    await startSignIn()
 
     expect(await screen.findByText("Home")).toBeTruthy()
   })
@@ -49,7 +56,7 @@ describe("sign-in", () => {
       "POST /auth/session": { token: buildToken(), user: unverifiedUser },
     })
 
-    await pressButton("Continue with Google")
+    await startSignIn()
 
     expect(await screen.findByLabelText("Mobile number")).toBeTruthy()
   })
@@ -72,7 +79,7 @@ describe("sign-in", () => {
       "POST /auth/session": createErrorResponse(401, "sign_in_failed"),
     })
 
-    await pressButton("Continue with Google")
+    await startSignIn()
 
     expect(await screen.findByText(/didn't finish/)).toBeTruthy()
   })
