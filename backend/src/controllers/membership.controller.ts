@@ -9,9 +9,8 @@ export async function getMembership({
   user,
 }: OwnerContext): Promise<Membership> {
   const membership = await findMembership(database, user.id)
-  if (!membership) {
-    return { ownerId: user.id, state: "none", plan: null, endsAt: null }
-  }
+  if (!membership) return { ownerId: user.id, state: "none" }
+
   const state = getMembershipState(membership.endsAt, clock.now())
   return { ...membership, state }
 }

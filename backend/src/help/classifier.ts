@@ -1,7 +1,14 @@
 export type Example<Label> = { features: string[]; label: Label }
 
-const EPOCH_COUNT = 20
-const LEARNING_RATE = 0.3
+const EPOCH_COUNT = 15
+const LEARNING_RATE = 0.4
+
+/** Adds `source`, multiplied by `factor`, to `target` in place. */
+function addScaled(target: Float64Array, source: Float64Array, factor: number) {
+  for (let index = 0; index < target.length; index++) {
+    target[index] = (target[index] ?? 0) + factor * (source[index] ?? 0)
+  }
+}
 
 /**
  * Fits a multinomial logistic regression by gradient descent. It visits the
@@ -9,24 +16,19 @@ const LEARNING_RATE = 0.3
  */
 export function trainClassifier<Label>(examples: Example<Label>[]) {
   const labels = [...new Set(examples.map(({ label }) => label))]
-  const weightsByFeature = new Map(
-    examples
-      .flatMap(({ features }) => features)
-      .map((feature) => [feature, labels.map(() => 0)]),
-  )
+  const weightsByFeature = new Map<string, Float64Array>()
 
-  function getWeights(features: string[]): number[][] {
-    return features
-      .map((feature) => weightsByFeature.get(feature))
-      .filter((weights) => weights !== undefined)
+  function getWeights(feature: string): Float64Array {
+    const weights =
+      weightsByFeature.get(feature) ?? new Float64Array(labels.length)
+    weightsByFeature.set(feature, weights)
+    return weights
   }
 
-  function getProbabilities(featureWeights: number[][]): number[] {
-    const odds = labels.map((_, index) =>
-      Math.exp(
-        featureWeights.reduce((sum, weights) => sum + (weights[index] ?? 0), 0),
-      ),
-    )
+  function getProbabilities(features: string[]): Float64Array {
+    const scores = new Float64Array(labels.length)
+    for (const feature of features) addScaled(scores, getWeights(feature), 1)
+    const odds = scores.map(Math.exp)
     const total = odds.reduce((sum, value) => sum + value)
     return odds.map((value) => value / total)
   }
@@ -34,19 +36,18 @@ export function trainClassifier<Label>(examples: Example<Label>[]) {
   for (let epoch = 0; epoch < EPOCH_COUNT; epoch++) {
     const stepSize = LEARNING_RATE * (1 - epoch / EPOCH_COUNT)
     for (const { features, label } of examples) {
-      const featureWeights = getWeights(features)
-      getProbabilities(featureWeights).forEach((probability, index) => {
-        const error = Number(labels[index] === label) - probability
-        for (const weights of featureWeights) {
-          weights[index] = (weights[index] ?? 0) + stepSize * error
-        }
-      })
+      const gradient = getProbabilities(features)
+      const labelIndex = labels.indexOf(label)
+      gradient[labelIndex] = (gradient[labelIndex] ?? 0) - 1
+      for (const feature of features) {
+        addScaled(getWeights(feature), gradient, -stepSize)
+      }
     }
   }
 
   /** Returns the most probable label, unless it is below `minProbability`. */
   function classify(features: string[], minProbability: number) {
-    const probabilities = getProbabilities(getWeights(features))
+    const probabilities = getProbabilities(features)
     const maxProbability = Math.max(...probabilities)
     if (maxProbability < minProbability) return undefined
     return labels[probabilities.indexOf(maxProbability)]

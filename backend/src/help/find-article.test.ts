@@ -31,7 +31,7 @@ it.each([
   expect(findArticleId(question)).toBeNull()
 })
 
-it.each(LANGUAGES)("answers 90%% of the tuning questions in %s", (language) => {
+it.each(LANGUAGES)("answers nine in ten tuning questions in %s", (language) => {
   const path = new URL(
     `../../evaluation/tuning/${language}.json`,
     import.meta.url,

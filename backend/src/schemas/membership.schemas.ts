@@ -10,12 +10,7 @@ export const membershipSchema = z
       plan: z.string(),
       endsAt: timestampSchema,
     }),
-    z.object({
-      ownerId: z.uuid(),
-      state: z.literal("none"),
-      plan: z.null(),
-      endsAt: z.null(),
-    }),
+    z.object({ ownerId: z.uuid(), state: z.literal("none") }),
   ])
   .meta({ id: "Membership" })
 

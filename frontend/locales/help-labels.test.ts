@@ -1,0 +1,24 @@
+import { RESOURCES } from "."
+
+function listStrings(node) {
+  return typeof node === "string"
+    ? [node]
+    : Object.values(node).flatMap(listStrings)
+}
+
+it.each(Object.keys(RESOURCES))(
+  "quotes only the app's own labels in the help articles for %s",
+  (language) => {
+    const { articles } = jest.requireActual(
+      `../../backend/src/help/locales/${language}.json`,
+    )
+    const appLabels = new Set(listStrings(RESOURCES[language]))
+
+    const quotedLabels = Object.values(articles).flatMap(
+      ({ body }) => body.match(/(?<=“)[^”]+(?=”)/g) ?? [],
+    )
+
+    expect(quotedLabels).not.toEqual([])
+    expect(quotedLabels.filter((label) => !appLabels.has(label))).toEqual([])
+  },
+)
