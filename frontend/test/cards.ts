@@ -102,3 +102,10 @@ export function createCardRoutes(initialCards) {
     "GET /insights": buildInsights(),
   }
 }
+
+/** The card edits that reached the fake API, as `{ id, ...body }`. */
+export function listCardPatches(api) {
+  return api
+    .getRequests("PATCH /cards/:id")
+    .map(({ params, body }) => ({ id: params.id, ...body }))
+}
