@@ -21,3 +21,20 @@ export async function activateWebsiteCard(api, backend) {
   })
   return { ...card, url }
 }
+
+/**
+ * Opens a card's link and returns the last URL that the browser requested.
+ * Playwright cannot stub a redirect's target, so loading that page may fail.
+ */
+export async function followCardLink(customerPage, url) {
+  const urls = []
+  const recordRequest = (request) => {
+    if (request.isNavigationRequest()) urls.push(request.url())
+  }
+  customerPage.on("request", recordRequest)
+  await customerPage.goto(url).catch((error) => {
+    if (!error.message.includes("ERR_NAME_NOT_RESOLVED")) throw error
+  })
+  customerPage.off("request", recordRequest)
+  return urls.at(-1)
+}

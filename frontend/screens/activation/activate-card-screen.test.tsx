@@ -2,12 +2,9 @@ import { act, screen } from "@testing-library/react-native"
 import { createFakeAdapters } from "@/dev/fakes/fake-adapters"
 import { buildCard, createCardRoutes } from "@/test/cards"
 import { createErrorResponse } from "@/test/fake-api"
-import {
-  pressButton,
-  pressOption,
-  scanQr,
-  typeInField,
-} from "@/test/interactions"
+import { pressOption } from "@/test/choices"
+import { scanQrCode } from "@/test/device-actions"
+import { fillField, pressButton } from "@/test/interactions"
 import { renderScreen } from "@/test/render"
 import { ActivateCardScreen } from "./activate-card-screen"
 
@@ -23,10 +20,10 @@ function renderActivation({ routes = {}, ...options } = {}) {
 
 async function fillInFirstCard() {
   const result = await renderActivation()
-  await scanQr(result.adapters, FIRST_LINK)
-  await typeInField("Card name", "Table 1")
+  await scanQrCode(result.adapters, FIRST_LINK)
+  await fillField("Card name", "Table 1")
   await pressOption("radio", "Website")
-  await typeInField("Website address", "example.in")
+  await fillField("Website address", "example.in")
   return result
 }
 
@@ -34,7 +31,7 @@ describe("scanning a card", () => {
   it("sends one request for five callbacks of one QR", async () => {
     const { api, adapters } = await renderActivation()
 
-    await scanQr(adapters, FIRST_LINK)
+    await scanQrCode(adapters, FIRST_LINK)
 
     await screen.findByText("Set up your card")
     expect(api.getRequests("POST /cards/activate")).toHaveLength(1)
@@ -50,7 +47,7 @@ describe("scanning a card", () => {
       routes: { "POST /cards/activate": createErrorResponse(status, code) },
     })
 
-    await scanQr(adapters, FIRST_LINK)
+    await scanQrCode(adapters, FIRST_LINK)
 
     expect(await screen.findByText(expectedTitle)).toBeOnTheScreen()
   })
@@ -62,7 +59,7 @@ describe("scanning a card", () => {
         "POST /cards/activate": createErrorResponse(409, "owned_self"),
       },
     })
-    await scanQr(adapters, FIRST_LINK)
+    await scanQrCode(adapters, FIRST_LINK)
 
     await pressButton("Open this card")
 
@@ -72,7 +69,7 @@ describe("scanning a card", () => {
   it("explains a QR that holds no card code", async () => {
     const { adapters } = await renderActivation()
 
-    await scanQr(adapters, "upi://pay?pa=shop@okbank")
+    await scanQrCode(adapters, "upi://pay?pa=shop@okbank")
 
     expect(screen.getByText("This is not a TapSetu card")).toBeOnTheScreen()
   })
@@ -82,7 +79,7 @@ describe("scanning a card", () => {
     adapters.camera.permission = "blocked"
     await renderActivation({ adapters })
     await pressButton("Type the code instead")
-    await typeInField("Card code", "7kq4 m2xd 9rta")
+    await fillField("Card code", "7kq4 m2xd 9rta")
 
     await pressButton("Continue")
 
@@ -120,7 +117,7 @@ describe("setting up a card", () => {
 
   it("reports a missing name and destination together", async () => {
     const { adapters } = await renderActivation()
-    await scanQr(adapters, FIRST_LINK)
+    await scanQrCode(adapters, FIRST_LINK)
     await screen.findByText("Set up your card")
 
     await pressButton("Activate card")
@@ -160,7 +157,7 @@ describe("activating another card", () => {
 
   it("takes one scan and one press, with the next name and same destination", async () => {
     const { api, adapters } = await activateFirstCard()
-    await scanQr(adapters, SECOND_LINK)
+    await scanQrCode(adapters, SECOND_LINK)
 
     await pressButton("Activate card")
 
@@ -174,7 +171,7 @@ describe("activating another card", () => {
   it("ignores the card that was just activated", async () => {
     const { api, adapters } = await activateFirstCard()
 
-    await scanQr(adapters, FIRST_LINK)
+    await scanQrCode(adapters, FIRST_LINK)
 
     expect(api.getRequests("POST /cards/activate")).toHaveLength(1)
   })

@@ -10,7 +10,7 @@ import {
   WEBSITE_DESTINATION,
 } from "@/test/cards"
 import { buildInsights, buildTapDaily } from "@/test/insights"
-import { pressButton, typeInField } from "@/test/interactions"
+import { fillField, pressButton } from "@/test/interactions"
 import { renderScreen } from "@/test/render"
 import { CardDetailScreen } from "./card-detail-screen"
 
@@ -78,7 +78,7 @@ describe("card detail", () => {
   it("sends the normalised name on rename", async () => {
     const { api } = await renderCardDetail()
     await pressButton("Rename")
-    await typeInField("Card name", "  Back   door ")
+    await fillField("Card name", "  Back   door ")
 
     await pressButton("Save")
 
@@ -90,7 +90,7 @@ describe("card detail", () => {
   it("asks before discarding a typed name", async () => {
     await renderCardDetail()
     await pressButton("Rename")
-    await typeInField("Card name", "Back door")
+    await fillField("Card name", "Back door")
 
     await pressButton("Close")
 

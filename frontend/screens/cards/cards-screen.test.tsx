@@ -8,12 +8,8 @@ import {
   listCardPatches,
 } from "@/test/cards"
 import { createErrorResponse } from "@/test/fake-api"
-import {
-  getButton,
-  pressButton,
-  pressOption,
-  typeInField,
-} from "@/test/interactions"
+import { pressOption } from "@/test/choices"
+import { fillField, pressButton } from "@/test/interactions"
 import { renderScreen } from "@/test/render"
 import { CardsScreen } from "./cards-screen"
 
@@ -158,7 +154,7 @@ describe("editing many cards", () => {
     await selectAllCards()
     await pressButton("Change destination")
     await pressOption("radio", "Instagram")
-    await typeInField("Instagram username", "@chai.katta")
+    await fillField("Instagram username", "@chai.katta")
 
     await pressButton("Save")
 
@@ -175,8 +171,8 @@ describe("editing many cards", () => {
     await selectAllCards()
     await pressButton("Change destination")
     await pressOption("radio", "UPI")
-    await typeInField("UPI ID", "new@okbank")
-    await typeInField("Name shown to the customer", "Chai Katta")
+    await fillField("UPI ID", "new@okbank")
+    await fillField("Name shown to the customer", "Chai Katta")
     await pressButton("Save")
 
     await pressButton("Yes, change it")
@@ -215,6 +211,8 @@ describe("editing many cards", () => {
 
     await pressButton("Select")
 
-    expect(getButton("Change destination")).toBeDisabled()
+    expect(
+      screen.getByRole("button", { name: "Change destination" }),
+    ).toBeDisabled()
   })
 })

@@ -5,7 +5,8 @@ import {
   createCardRoutes,
 } from "@/test/cards"
 import { createErrorResponse } from "@/test/fake-api"
-import { pressButton, scanQr } from "@/test/interactions"
+import { scanQrCode } from "@/test/device-actions"
+import { pressButton } from "@/test/interactions"
 import { renderScreen } from "@/test/render"
 import { CheckCardsScreen } from "./check-cards-screen"
 
@@ -21,7 +22,7 @@ async function scanInOrder(contents, routes = {}) {
   const result = await renderScreen(CheckCardsScreen, {
     routes: { ...createCardRoutes(cards), ...routes },
   })
-  for (const content of contents) await scanQr(result.adapters, content)
+  for (const content of contents) await scanQrCode(result.adapters, content)
   return result
 }
 

@@ -1,12 +1,9 @@
 import { screen, waitFor } from "@testing-library/react-native"
 import { renderCardDetail } from "@/test/card-detail"
 import { buildPage, buildUpiDestination, listCardPatches } from "@/test/cards"
-import {
-  pressButton,
-  pressOption,
-  scanQr,
-  typeInField,
-} from "@/test/interactions"
+import { pressOption } from "@/test/choices"
+import { scanQrCode } from "@/test/device-actions"
+import { fillField, pressButton } from "@/test/interactions"
 
 const MERCHANT_DESTINATION = buildUpiDestination("old@okbank", "&mc=5812")
 
@@ -39,7 +36,7 @@ describe("destination sheet", () => {
   ])("saves a %s destination", async (typeName, label, text, destValue) => {
     const { api } = await openSheet()
     await pressOption("radio", typeName)
-    await typeInField(label, text)
+    await fillField(label, text)
 
     await pressButton("Save")
 
@@ -48,7 +45,7 @@ describe("destination sheet", () => {
 
   it("names the cause of an invalid value beside its field", async () => {
     await openSheet()
-    await typeInField("Website address", "http://example.in")
+    await fillField("Website address", "http://example.in")
 
     await pressButton("Save")
 
@@ -59,7 +56,7 @@ describe("destination sheet", () => {
 
   it("keeps typed text when the type changes and changes back", async () => {
     await openSheet()
-    await typeInField("Website address", "chaikatta.in")
+    await fillField("Website address", "chaikatta.in")
     await pressOption("radio", "Instagram")
 
     await pressOption("radio", "Website")
@@ -109,7 +106,7 @@ describe("filling in from a payment QR", () => {
     const result = await openSheet()
     await pressOption("radio", "UPI")
     await pressButton("Fill in from my shop’s payment QR")
-    await scanQr(result.adapters, content)
+    await scanQrCode(result.adapters, content)
     return result
   }
 
@@ -136,7 +133,7 @@ describe("filling in from a payment QR", () => {
 describe("protected UPI changes", () => {
   async function saveNewUpiId() {
     const result = await openSheet(MERCHANT_DESTINATION)
-    await typeInField("UPI ID", "new@okbank")
+    await fillField("UPI ID", "new@okbank")
     await pressButton("Save")
     return result
   }
@@ -171,7 +168,7 @@ describe("protected UPI changes", () => {
 
   it("saves a new payee name without a confirmation", async () => {
     const { api } = await openSheet(MERCHANT_DESTINATION)
-    await typeInField("Name shown to the customer", "Tea")
+    await fillField("Name shown to the customer", "Tea")
 
     await pressButton("Save")
 

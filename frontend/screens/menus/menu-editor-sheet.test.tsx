@@ -2,7 +2,8 @@ import { screen, waitFor } from "@testing-library/react-native"
 import { renderCardDetail } from "@/test/card-detail"
 import { buildMenu, buildPage, listCardPatches } from "@/test/cards"
 import { createErrorResponse } from "@/test/fake-api"
-import { pressButton, pressOption } from "@/test/interactions"
+import { pressOption } from "@/test/choices"
+import { pressButton } from "@/test/interactions"
 
 const MENU_ROUTES = {
   "GET /menus": buildPage([buildMenu()]),

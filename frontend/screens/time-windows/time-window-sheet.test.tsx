@@ -1,19 +1,20 @@
 import { screen, waitFor } from "@testing-library/react-native"
 import { renderCardDetail } from "@/test/card-detail"
 import { buildTimeWindow, listCardPatches } from "@/test/cards"
-import { pressButton, pressOption, typeInField } from "@/test/interactions"
+import { pressOption } from "@/test/choices"
+import { fillField, pressButton } from "@/test/interactions"
 
 async function startWebsiteWindow(timeWindows = []) {
   const result = await renderCardDetail({ timeWindows })
   await pressButton(/Add a time window/)
   await pressOption("radio", "Website")
-  await typeInField("Website address", "example.in/late")
+  await fillField("Website address", "example.in/late")
   return result
 }
 
 async function pickTime(buttonName, time) {
   await pressButton(buttonName)
-  await typeInField("Time as HH:MM", time)
+  await fillField("Time as HH:MM", time)
 }
 
 describe("time windows", () => {
@@ -73,8 +74,8 @@ describe("time windows", () => {
   it("asks to confirm a UPI ID that a window adds", async () => {
     await startWebsiteWindow()
     await pressOption("radio", "UPI")
-    await typeInField("UPI ID", "night@okbank")
-    await typeInField("Name shown to the customer", "Chai Katta")
+    await fillField("UPI ID", "night@okbank")
+    await fillField("Name shown to the customer", "Chai Katta")
 
     await pressButton("Save")
 
