@@ -1,6 +1,7 @@
 import {
   activateWebsiteCard,
   findCard,
+  followCardLink,
   listUnassignedCards,
 } from "./support/cards.ts"
 import { expect, test } from "./support/test.ts"
@@ -56,8 +57,9 @@ test("acceptance check 2: an activated card leads a customer to its website", as
   await app.pressButton("Done")
   await page.getByRole("button", { name: /Front door/ }).click()
   await expect(page.getByText("Active", { exact: true })).toBeVisible()
-  await customerPage.goto(card.url)
-  await expect(customerPage).toHaveURL("https://example.in/")
+  expect(await followCardLink(customerPage, card.url)).toBe(
+    "https://example.in/",
+  )
 })
 
 test("acceptance check 3: after a change to UPI, the next tap opens a payment intent", async ({
@@ -68,7 +70,7 @@ test("acceptance check 3: after a change to UPI, the next tap opens a payment in
   customerPage,
 }) => {
   const { api, card } = await openNewCard({ app, backend, signInToApi })
-  await customerPage.goto(card.url)
+  await followCardLink(customerPage, card.url)
 
   await saveUpiDestination({ app, page }, "shop@okbank")
   await app.pressButton("Yes, change it")
@@ -168,9 +170,9 @@ test("Test opens the destination without counting a tap", async ({
 
   await app.pressButton("Test")
 
-  await customerPage.goto(
-    await page.evaluate(() => tapsetuFakes.links.openedUrls[0]),
+  const testUrl = await page.evaluate(() => tapsetuFakes.links.openedUrls[0])
+  expect(await followCardLink(customerPage, testUrl)).toBe(
+    "https://example.in/",
   )
-  await expect(customerPage).toHaveURL("https://example.in/")
   expect((await api.get("/insights")).items).toEqual([])
 })

@@ -196,6 +196,8 @@ test("time windows", async ({ app, page, signInToApi, t, capture }) => {
   await page.getByRole("button", { name: t("timeWindows.add") }).click()
   await capture("time-window-editor")
 
+  await page.getByRole("button", { name: `${t("timeWindows.from")},` }).click()
+  await page.getByLabel("Time as HH:MM").fill("14:00")
   await app.pressButton(t("common.save"))
   await capture("time-window-overlap")
 })
@@ -211,4 +213,10 @@ test("check my cards", async ({ app, page, backend, t, capture }) => {
 
   await app.scanQr("upi://pay?pa=chaikata@okbank&pn=Chai%20Katta")
   await capture("check-cards-warning")
+
+  await app.pressButton(t("common.back"))
+  await page.evaluate(() => (tapsetuFakes.camera.permission = "blocked"))
+  await page.getByRole("tab", { name: t("cards.title") }).click()
+  await app.pressButton(t("checkCards.title"))
+  await capture("check-cards-camera-denied")
 })

@@ -11,4 +11,12 @@ describe("formatDestinationValue", () => {
   ])("formats the %s link %s as %s", (destType, destValue, expectedText) => {
     expect(formatDestinationValue({ destType, destValue })).toBe(expectedText)
   })
+
+  it("shortens a long link", () => {
+    const destValue = `https://example.in/${"a".repeat(200)}`
+
+    const text = formatDestinationValue({ destType: "website", destValue })
+
+    expect(text).toBe(`example.in/${"a".repeat(48)}…`)
+  })
 })

@@ -4,6 +4,15 @@ import { formatPhoneNumber } from "@rules/phone-number"
 import { parseUpiLink } from "@rules/upi"
 import { normalizeWhatsAppNumber } from "@rules/whatsapp"
 
+const MAX_LINK_DISPLAY_LENGTH = 60
+
+function truncateLink(link: string): string {
+  const characters = [...link]
+  return characters.length > MAX_LINK_DISPLAY_LENGTH
+    ? `${characters.slice(0, MAX_LINK_DISPLAY_LENGTH - 1).join("")}…`
+    : link
+}
+
 function decodeForDisplay(url: string): string {
   try {
     return decodeURI(url)
@@ -29,5 +38,6 @@ export function formatDestinationValue({
     const phone = normalizeWhatsAppNumber(destValue)
     return phone.ok ? formatPhoneNumber(phone.value) : destValue
   }
-  return decodeForDisplay(destValue).replace(/^https:\/\/(www\.)?|\/$/g, "")
+  const link = decodeForDisplay(destValue)
+  return truncateLink(link.replace(/^https:\/\/(www\.)?|\/$/g, ""))
 }

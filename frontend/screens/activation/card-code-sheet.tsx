@@ -1,60 +1,65 @@
 import { normalizeCardCode } from "@rules/card-code"
-import { useForm } from "react-hook-form"
+import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { BottomSheet } from "@/components/bottom-sheet"
 import { Button } from "@/components/button"
-import { FieldError } from "@/components/field-error"
-import { FormField } from "@/components/form-field"
-import { unwrapRuleResult } from "@/lib/forms"
+import { TextField } from "@/components/text-field"
+import { getValidationMessage } from "@/lib/forms"
 import { useCardCodeLookup, type UnassignedCard } from "@/services/api/cards"
 import { getErrorMessage } from "@/services/api/error-message"
 
-type CardCodeSheetProps = {
-  onCardFound: (card: UnassignedCard) => void
-  onClose: () => void
-}
+type CardCodeFormProps = { onCardFound: (card: UnassignedCard) => void }
 
-export function CardCodeSheet({ onCardFound, onClose }: CardCodeSheetProps) {
+function CardCodeForm({ onCardFound }: CardCodeFormProps) {
   const { t } = useTranslation()
   const lookup = useCardCodeLookup()
-  const { control, handleSubmit } = useForm({ defaultValues: { code: "" } })
+  const [text, setText] = useState("")
+  const [errorMessage, setErrorMessage] = useState<string>()
 
-  const submit = handleSubmit(({ code }) =>
-    lookup.mutate(unwrapRuleResult(normalizeCardCode(code)), {
+  function lookUpCode() {
+    const code = normalizeCardCode(text)
+    if (!code.ok) return setErrorMessage(getValidationMessage(code.error, t))
+    lookup.mutate(code.value, {
       onSuccess: onCardFound,
-    }),
-  )
+      onError: (error) => setErrorMessage(getErrorMessage(error, t)),
+    })
+  }
 
   return (
-    <BottomSheet
-      isVisible
-      onClose={onClose}
-      title={t("activation.codeTitle")}
-      footer={
-        <Button
-          label={t("common.continue")}
-          onPress={submit}
-          isBusy={lookup.isPending}
-        />
-      }
-    >
-      <FormField
-        control={control}
-        name="code"
-        rule={normalizeCardCode}
+    <>
+      <TextField
         label={t("activation.codeLabel")}
         hint={t("activation.codeHint")}
+        error={errorMessage}
+        value={text}
         placeholder="XXXX-XXXX-XXXX"
         autoCapitalize="characters"
         autoCorrect={false}
         autoFocus
         returnKeyType="go"
-        onChangeText={() => lookup.isError && lookup.reset()}
-        onSubmitEditing={submit}
+        onChangeText={(nextText) => {
+          setText(nextText)
+          setErrorMessage(undefined)
+        }}
+        onSubmitEditing={lookUpCode}
       />
-      {lookup.error && (
-        <FieldError message={getErrorMessage(lookup.error, t)} />
-      )}
+      <Button
+        label={t("common.continue")}
+        onPress={lookUpCode}
+        isBusy={lookup.isPending}
+      />
+    </>
+  )
+}
+
+type CardCodeSheetProps = CardCodeFormProps & { onClose: () => void }
+
+export function CardCodeSheet({ onCardFound, onClose }: CardCodeSheetProps) {
+  const { t } = useTranslation()
+
+  return (
+    <BottomSheet isVisible onClose={onClose} title={t("activation.codeTitle")}>
+      <CardCodeForm onCardFound={onCardFound} />
     </BottomSheet>
   )
 }

@@ -6,6 +6,7 @@ import { EmptyState } from "@/components/empty-state"
 import { Notice } from "@/components/notice"
 import { QrScanner } from "@/components/qr-scanner"
 import { Screen } from "@/components/screen"
+import { useDestinationSummary } from "@/components/use-destination-summary"
 import { useAdapters } from "@/providers/adapters-provider"
 import {
   useCardCodeLookup,
@@ -37,6 +38,7 @@ export function ScanStep({
   const { haptics } = useAdapters()
   const isOffline = useIsOffline()
   const { refetch: refetchCards } = useCards()
+  const summarizeDestination = useDestinationSummary()
   const lookup = useCardCodeLookup()
   const [failure, setFailure] = useState<ScanFailure | null>(null)
   const [isTyping, setIsTyping] = useState(false)
@@ -70,7 +72,8 @@ export function ScanStep({
       {previousCard && (
         <Notice
           tone="success"
-          message={t("activation.activated", { name: previousCard.name })}
+          title={t("activation.activated", { name: previousCard.name })}
+          message={summarizeDestination(previousCard).line}
         />
       )}
       <Button
@@ -83,13 +86,23 @@ export function ScanStep({
         isDisabled={isOffline}
         onPress={() => setIsTyping(true)}
       />
-      {previousCard && <Button label={t("common.done")} onPress={onDone} />}
     </>
   )
 
   return (
     <Screen
       title={t("cards.activate")}
+      headerAction={
+        previousCard && (
+          <Button
+            label={t("common.done")}
+            icon="checkmark"
+            variant="inverse"
+            size="small"
+            onPress={onDone}
+          />
+        )
+      }
       footer={footer}
       isScrollable={isOffline}
     >

@@ -10,7 +10,6 @@ import { ListGroup } from "@/components/list-group"
 import { ListRow } from "@/components/list-row"
 import { Notice } from "@/components/notice"
 import { Screen } from "@/components/screen"
-import { Surface } from "@/components/surface"
 import { Text } from "@/components/text"
 import { useCurrentUser } from "@/services/api/account"
 import {
@@ -113,12 +112,10 @@ export function SetupStep({
             <CardNameField />
           </View>
         </ListGroup>
-        <Surface className="gap-3">
-          <Text role="heading" variant="section">
-            {t("destination.question", { count: 1 })}
-          </Text>
-          <DestinationFields />
-        </Surface>
+        <Text role="heading" variant="section" className="mt-2">
+          {t("destination.question", { count: 1 })}
+        </Text>
+        <DestinationFields />
       </FormProvider>
     </Screen>
   )

@@ -26,7 +26,7 @@ export function DestinationPanel({ card }: { card: Card }) {
   const liveWindow = isServing && findLiveTimeWindow(card.timeWindows, now)
 
   function getLabel(): string {
-    if (!isServing) return t("cardDetail.opensWhenResumed")
+    if (card.state === "paused") return t("cardDetail.opensWhenResumed")
     return liveWindow ? t("cardDetail.otherTimes") : t("cardDetail.opens")
   }
 

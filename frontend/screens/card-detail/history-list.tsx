@@ -48,8 +48,8 @@ export function HistoryList({ card }: { card: Card }) {
         return (
           <ListRow
             key={entry.id}
-            title={value || title}
-            subtitle={details.join(" · ")}
+            title={title}
+            subtitle={[value, details.join(" · ")].filter(Boolean).join("\n")}
             leading={<DestinationIcon type={entry.destType} size={36} />}
             trailing={
               index === 0 ? (

@@ -181,6 +181,15 @@ describe("editing many cards", () => {
     expect(adapters.biometrics.promptMessages).toHaveLength(1)
   })
 
+  it("starts with an empty form when the cards' destinations differ", async () => {
+    await renderCards()
+    await selectAllCards()
+
+    await pressButton("Change destination")
+
+    expect(screen.getByLabelText("Review link")).toHaveDisplayValue("")
+  })
+
   it("resumes only the paused cards", async () => {
     const { api } = await renderCards()
     await selectAllCards()

@@ -1,4 +1,5 @@
-import { useNavigation } from "@react-navigation/native"
+import { useFocusEffect, useNavigation } from "@react-navigation/native"
+import { useCallback } from "react"
 import { useTranslation } from "react-i18next"
 import { Button } from "@/components/button"
 import { QueryState } from "@/components/query-state"
@@ -18,6 +19,12 @@ export function CardsScreen() {
   const { selectedIds, setSelectedIds } = selection
   const selectedCards =
     selectedIds && cardsQuery.data?.filter(({ id }) => selectedIds.includes(id))
+
+  // The tab stays mounted, while its tap counts keep changing.
+  const { refetch } = cardsQuery
+  useFocusEffect(
+    useCallback(() => void refetch({ cancelRefetch: false }), [refetch]),
+  )
 
   const openActivation = () => navigation.navigate("ActivateCard")
   const stopSelecting = () => setSelectedIds(null)

@@ -1,6 +1,7 @@
 import { isSameDestination, type Destination } from "@rules/destination"
 import { FormProvider, useForm } from "react-hook-form"
 import { useTranslation } from "react-i18next"
+import { View } from "react-native"
 import { BottomSheet } from "@/components/bottom-sheet"
 import { Button } from "@/components/button"
 import { useConfirmDiscard } from "@/components/discard-guard"
@@ -15,6 +16,13 @@ import {
   validateDestinationForm,
   type DestinationFormValues,
 } from "./destination-form"
+
+function findSharedDestination(cards: Card[]): Destination | undefined {
+  const [firstCard] = cards
+  return firstCard && cards.every((card) => isSameDestination(card, firstCard))
+    ? firstCard
+    : undefined
+}
 
 type DestinationSheetProps = {
   cards: Card[]
@@ -32,7 +40,7 @@ export function DestinationSheet({
   const { changeDestinations } = useCardEdits()
   const confirmDiscard = useConfirmDiscard()
   const form = useForm<DestinationFormValues, unknown, Destination>({
-    defaultValues: toDestinationFormValues(cards[0], phone),
+    defaultValues: toDestinationFormValues(findSharedDestination(cards), phone),
     resolver: (values) => {
       const { destination, errors } = validateDestinationForm(
         values,
@@ -71,9 +79,12 @@ export function DestinationSheet({
         <Button label={t("common.save")} onPress={save} isBusy={isSubmitting} />
       }
     >
-      <FormProvider {...form}>
-        <DestinationFields />
-      </FormProvider>
+      {/* The minimum height keeps the type tiles still as the fields change. */}
+      <View className="min-h-[410px]">
+        <FormProvider {...form}>
+          <DestinationFields />
+        </FormProvider>
+      </View>
       {cards.some((card) => card.timeWindows.length > 0) && (
         <Notice
           icon="time-outline"

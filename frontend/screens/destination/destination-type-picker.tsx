@@ -43,7 +43,9 @@ export function DestinationTypePicker({
               aria-checked={isSelected}
               onPress={() => onChange(type)}
               className={`grow items-center gap-1 rounded-control border-2 pb-1.5 pt-2.5 ${
-                isSelected ? "border-accent bg-accent-tint" : "border-divider"
+                isSelected
+                  ? "border-accent bg-accent-tint"
+                  : "border-divider bg-surface"
               }`}
             >
               <DestinationIcon type={type} size={36} />

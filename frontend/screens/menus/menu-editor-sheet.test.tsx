@@ -7,7 +7,9 @@ import { pressButton } from "@/test/interactions"
 
 const MENU_ROUTES = {
   "GET /menus": buildPage([buildMenu()]),
-  "POST /media": { key: "new.pdf" },
+  "POST /media": new Response(JSON.stringify({ key: "new.pdf" }), {
+    status: 201,
+  }),
   "POST /menus": ({ body }) => buildMenu({ ...body, id: "menu-2" }),
   "PATCH /menus/:id": ({ body }) => buildMenu(body),
   "DELETE /menus/:id": null,

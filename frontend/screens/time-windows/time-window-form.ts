@@ -1,4 +1,5 @@
 import {
+  MINUTES_PER_DAY,
   normalizeTimeWindows,
   type TimeWindow,
   type WeeklyPeriod,
@@ -14,17 +15,23 @@ import { WEEKDAYS } from "./use-period-labels"
 
 export type TimeWindowFormValues = DestinationFormValues & WeeklyPeriod
 
-const LUNCH_PERIOD: WeeklyPeriod = {
-  weekdays: WEEKDAYS,
-  startMinute: 12 * 60,
-  endMinute: 15 * 60,
+const DEFAULT_START_MINUTE = 12 * 60
+const DEFAULT_DURATION_MINUTES = 3 * 60
+
+/** Lunchtime, or the hours that follow the card's last time window. */
+function proposePeriod(otherWindows: TimeWindow[]): WeeklyPeriod {
+  const startMinute = otherWindows.at(-1)?.endMinute ?? DEFAULT_START_MINUTE
+  const endMinute = (startMinute + DEFAULT_DURATION_MINUTES) % MINUTES_PER_DAY
+  return { weekdays: WEEKDAYS, startMinute, endMinute }
 }
 
 export function toTimeWindowFormValues(
   timeWindow: TimeWindow | undefined,
+  otherWindows: TimeWindow[],
   ownerPhone: string | null,
 ): TimeWindowFormValues {
-  const { weekdays, startMinute, endMinute } = timeWindow ?? LUNCH_PERIOD
+  const { weekdays, startMinute, endMinute } =
+    timeWindow ?? proposePeriod(otherWindows)
   return {
     ...toDestinationFormValues(timeWindow, ownerPhone),
     destType: timeWindow?.destType ?? "menu",

@@ -64,6 +64,7 @@ describe("time windows", () => {
 
   it("refuses a window that overlaps another", async () => {
     const { api } = await startWebsiteWindow([buildTimeWindow()])
+    await pickTime(/^From/, "14:59")
 
     await pressButton("Save")
 

@@ -43,7 +43,7 @@ export function TimeWindowSheet({
   const otherWindows = card.timeWindows.filter((other) => other !== timeWindow)
 
   const form = useForm<TimeWindowFormValues, unknown, TimeWindow[]>({
-    defaultValues: toTimeWindowFormValues(timeWindow, phone),
+    defaultValues: toTimeWindowFormValues(timeWindow, otherWindows, phone),
     resolver: (values) =>
       resolveTimeWindowForm(values, otherWindows, publicBaseUrl),
   })

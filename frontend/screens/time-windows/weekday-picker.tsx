@@ -23,7 +23,7 @@ export function WeekdayPicker() {
       <Text variant="label" color="text-muted">
         {t("timeWindows.days")}
       </Text>
-      <View className="flex-row flex-wrap gap-0.5">
+      <View className="flex-row flex-wrap gap-[3px]">
         {WEEKDAYS.map((weekday) => {
           const isSelected = field.value.includes(weekday)
           return (
@@ -39,11 +39,14 @@ export function WeekdayPicker() {
                     : [...field.value, weekday],
                 )
               }
-              className={`min-h-11 min-w-11 grow items-center justify-center rounded-xl border px-1 ${
-                isSelected ? "border-text bg-text" : "border-divider"
+              className={`min-h-11 min-w-11 grow items-center justify-center rounded-xl border-2 px-0.5 ${
+                isSelected ? "border-accent bg-accent-tint" : "border-divider"
               }`}
             >
-              <Text variant="label" color={isSelected ? "background" : "text"}>
+              <Text
+                variant="label"
+                color={isSelected ? "accent" : "text-muted"}
+              >
                 {formatWeekday(weekday, "short")}
               </Text>
             </Touchable>
