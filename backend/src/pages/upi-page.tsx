@@ -34,7 +34,8 @@ const STYLES = `
 `
 
 // Chrome launches an app only from a fresh navigation, and a customer who has
-// chosen a language is already reading the page.
+// chosen a language is already reading the page. The launch waits for pageshow,
+// because starting a navigation aborts a page that is still loading.
 const SCRIPT = `
 const payLink = document.getElementById("pay")
 const [navigationEntry] = performance.getEntriesByType("navigation")
@@ -43,7 +44,7 @@ if (
   navigationEntry.type === "navigate" &&
   !new URLSearchParams(location.search).has("lang")
 ) {
-  location.href = payLink.href
+  addEventListener("pageshow", () => payLink.click(), { once: true })
 }
 
 const upiId = document.getElementById("upi-id")
