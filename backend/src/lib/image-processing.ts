@@ -3,8 +3,10 @@ import sharp, { type ResizeOptions } from "sharp"
 import type { ImageSize } from "../rules/media.ts"
 import { ApiError } from "./errors.ts"
 
-// A progressive JPEG or interlaced PNG is decoded whole, at up to 8 bytes a pixel.
 const MAX_PIXEL_COUNT = 40_000_000
+// A progressive JPEG or interlaced PNG is decoded whole, at up to 8 bytes a
+// pixel, where other images are streamed.
+const MAX_PROGRESSIVE_PIXEL_COUNT = 20_000_000
 
 const RESIZE_OPTIONS: Record<ImageSize, ResizeOptions> = {
   small: { width: 320, height: 320, fit: "cover" },
@@ -26,14 +28,19 @@ function throwUnreadableImage(error: Error): never {
 }
 
 async function assertPixelCount(content: Buffer): Promise<void> {
-  const { width, height } = await sharp(content, { limitInputPixels: false })
+  const { width, height, isProgressive } = await sharp(content, {
+    limitInputPixels: false,
+  })
     .metadata()
     .catch(throwUnreadableImage)
-  if (width * height > MAX_PIXEL_COUNT) {
+  const maxPixelCount = isProgressive
+    ? MAX_PROGRESSIVE_PIXEL_COUNT
+    : MAX_PIXEL_COUNT
+  if (width * height > maxPixelCount) {
     throw new ApiError(
       413,
       "image_too_large",
-      `${width}x${height} pixels exceeds the limit of ${MAX_PIXEL_COUNT}`,
+      `${width}x${height} pixels exceeds the limit of ${maxPixelCount}`,
     )
   }
 }

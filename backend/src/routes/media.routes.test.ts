@@ -123,15 +123,21 @@ describe("POST /media", () => {
     expect(response.status).toBe(status)
   })
 
-  it("returns 413 for an image over the pixel limit", async () => {
-    const content = await buildImage({ width: 7000, height: 6000 })
-      .jpeg({ optimiseCoding: false })
-      .toBuffer()
+  it.each([
+    ["baseline", 6000, false],
+    ["progressive", 3000, true],
+  ])(
+    "returns 413 for a %s JPEG of 7000x%i pixels",
+    async (_name, height, progressive) => {
+      const content = await buildImage({ width: 7000, height })
+        .jpeg({ optimiseCoding: false, progressive })
+        .toBuffer()
 
-    const response = await postFile(await server.signInOwner(), content)
+      const response = await postFile(await server.signInOwner(), content)
 
-    expect(response.body.code).toBe("image_too_large")
-  })
+      expect(response.body.code).toBe("image_too_large")
+    },
+  )
 
   it.each([
     ["no body", (request) => request],
@@ -236,6 +242,31 @@ describe("removeUnusedMedia", () => {
       brochureKey: await uploadPdf(owner),
       published: false,
     })
+    const storedPaths = server.mediaStore.listPaths()
+
+    await runAfterDays(15)
+
+    expect(server.mediaStore.listPaths()).toEqual(storedPaths)
+  })
+
+  it.each([
+    ["/menus", (key) => ({ name: "Lunch", mediaKeys: [key] })],
+    ["/contacts", (key) => ({ name: "Sunil", cardPhotoKey: key })],
+    [
+      "/support",
+      (key) => ({
+        category: "card",
+        subject: "Slow",
+        message: "Slow",
+        screenshotKey: key,
+      }),
+    ],
+  ])("keeps a photo attached through POST %s", async (path, buildBody) => {
+    const owner = await server.signInOwner()
+    await owner.api
+      .post(path)
+      .send(buildBody(await uploadPhoto(owner)))
+      .expect(201)
     const storedPaths = server.mediaStore.listPaths()
 
     await runAfterDays(15)

@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native"
 
+import { pressButton } from "@/test/interactions"
 import { buildDraftProfile, createProfileRoutes } from "@/test/profiles"
 import { renderScreen } from "@/test/render"
 
@@ -56,7 +57,7 @@ it("opens the private brochure of a draft", async () => {
 it("publishes a draft", async () => {
   const { api } = await renderPreview([buildDraftProfile()])
 
-  fireEvent.press(await screen.findByRole("button", { name: "Publish" }))
+  await pressButton("Publish")
 
   await waitFor(() =>
     expect(api.getRequests("PATCH /profiles/:id")).toMatchObject([

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native"
 
 import { buildCard, buildTimeWindow } from "@/test/cards"
 import { createErrorResponse } from "@/test/fake-api"
+import { pressButton } from "@/test/interactions"
 import {
   buildDraftProfile,
   buildProfile,
@@ -16,10 +17,6 @@ function renderProfiles(profiles, cards) {
   return renderScreen(ProfilesScreen, {
     routes: createProfileRoutes(profiles, cards),
   })
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole("button", { name }))
 }
 
 async function chooseMenuAction(name) {

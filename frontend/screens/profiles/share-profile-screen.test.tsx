@@ -1,5 +1,6 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native"
+import { screen, waitFor } from "@testing-library/react-native"
 
+import { pressButton } from "@/test/interactions"
 import { buildProfile, createProfileRoutes } from "@/test/profiles"
 import { renderScreen } from "@/test/render"
 
@@ -15,10 +16,6 @@ beforeEach(async () => {
   })
   adapters = result.adapters
 })
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole("button", { name }))
-}
 
 it("copies the link", async () => {
   await pressButton("Copy link")

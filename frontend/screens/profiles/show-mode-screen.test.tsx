@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native"
 
+import { pressButton } from "@/test/interactions"
 import {
   buildDraftProfile,
   buildProfile,
@@ -55,7 +56,7 @@ describe("with a published profile", () => {
 it("shows the QR code once a draft is published", async () => {
   await renderShowMode(buildDraftProfile())
 
-  fireEvent.press(await screen.findByRole("button", { name: "Publish" }))
+  await pressButton("Publish")
 
   expect(await screen.findByText("Scan with your camera")).toBeOnTheScreen()
 })

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native"
 
+import { fillField, pressButton } from "@/test/interactions"
 import { buildProfile, createProfileRoutes } from "@/test/profiles"
 import { renderScreen } from "@/test/render"
 
@@ -16,17 +17,6 @@ async function renderEditor(profile?) {
   })
   await screen.findByLabelText("Your name")
   return result
-}
-
-async function enterText(label, text) {
-  await act(async () =>
-    fireEvent.changeText(screen.getByLabelText(label), text),
-  )
-}
-
-async function pressButton(name) {
-  const button = await screen.findByLabelText(name)
-  await act(async () => fireEvent.press(button))
 }
 
 async function pressRow(title) {
@@ -54,7 +44,7 @@ describe("a new profile", () => {
     ["Save draft", false],
   ])("is created by %s with normalised fields", async (label, published) => {
     const { api } = await renderEditor()
-    await enterText("Phone", "098765 43210")
+    await fillField("Phone", "098765 43210")
 
     await pressButton(label)
 
@@ -66,7 +56,7 @@ describe("a new profile", () => {
   it("takes its suggested slug from the business name", async () => {
     await renderEditor()
 
-    await enterText("Business name", "Chai Katta")
+    await fillField("Business name", "Chai Katta")
 
     expect(
       await screen.findByDisplayValue("chai-katta", {}, LOOKUP_WAIT),
@@ -92,7 +82,7 @@ describe("an existing profile", () => {
   it("sends only the changed fields", async () => {
     const { api } = await renderEditor(buildProfile({ phone: "+919876543210" }))
 
-    await enterText("Title", "Founder")
+    await fillField("Title", "Founder")
 
     expect(await saveChanges(api)).toEqual({ title: "Founder" })
   })
@@ -103,7 +93,7 @@ describe("an existing profile", () => {
     ["Page address", "ab", /3 to 30 characters/],
   ])("is not saved with %s set to %j", async (label, text, expectedMessage) => {
     const { api } = await renderEditor(buildProfile())
-    await enterText(label, text)
+    await fillField(label, text)
 
     await pressButton("Save changes")
 
@@ -113,8 +103,8 @@ describe("an existing profile", () => {
 
   it("sends a new slug apart from the other changes", async () => {
     const { api } = await renderEditor(buildProfile())
-    await enterText("Title", "Founder")
-    await enterText("Page address", "Katta Pune")
+    await fillField("Title", "Founder")
+    await fillField("Page address", "Katta Pune")
 
     await pressButton("Save changes")
 
@@ -127,7 +117,7 @@ describe("an existing profile", () => {
   it("offers an available slug in place of a taken one", async () => {
     const { api } = await renderEditor(buildProfile())
     api.setRoutes({ "GET /profiles/slug-suggestion": { slug: "chai-2" } })
-    await enterText("Page address", "chai")
+    await fillField("Page address", "chai")
     await screen.findByText("“chai” is already taken.", {}, LOOKUP_WAIT)
 
     await pressRow("Use chai-2")
@@ -137,7 +127,7 @@ describe("an existing profile", () => {
 
   it("asks before discarding a change", async () => {
     await renderEditor(buildProfile())
-    await enterText("Title", "Founder")
+    await fillField("Title", "Founder")
 
     await pressButton("Back")
 
@@ -159,8 +149,8 @@ describe("links", () => {
   it("adds a link typed without a scheme", async () => {
     const { api } = await renderEditor(buildProfile())
     await pressRow("Add a link")
-    await enterText("Label", "Menu")
-    await enterText("Link", "example.in/menu")
+    await fillField("Label", "Menu")
+    await fillField("Link", "example.in/menu")
 
     await pressButton("Done")
 
@@ -209,7 +199,7 @@ describe("files", () => {
 
   it("keeps typed text through a failed upload and its retry", async () => {
     const { adapters, api } = await renderEditor(buildProfile())
-    await enterText("Title", "Founder")
+    await fillField("Title", "Founder")
     adapters.fileTransfer.error = new Error("connection reset")
     await pressRow("Add a PDF")
     adapters.fileTransfer.error = null
