@@ -78,7 +78,7 @@ describe("scanning a card", () => {
     const adapters = createFakeAdapters()
     adapters.camera.permission = "blocked"
     await renderActivation({ adapters })
-    await pressButton("Type the code instead")
+    await pressButton("Type the code")
     await fillField("Card code", "7kq4 m2xd 9rta")
 
     await pressButton("Continue")

@@ -2,6 +2,7 @@ import { normalizeCardCode } from "@rules/card-code"
 import { useEffect, useEffectEvent, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { Button } from "@/components/button"
+import { ButtonRow } from "@/components/button-row"
 import { EmptyState } from "@/components/empty-state"
 import { Notice } from "@/components/notice"
 import { QrScanner } from "@/components/qr-scanner"
@@ -76,33 +77,27 @@ export function ScanStep({
           message={summarizeDestination(previousCard).line}
         />
       )}
-      <Button
-        label={
-          lookup.isPending ? t("activation.checking") : t("activation.typeCode")
-        }
-        icon="keypad-outline"
-        variant="secondary"
-        isBusy={lookup.isPending}
-        isDisabled={isOffline}
-        onPress={() => setIsTyping(true)}
-      />
+      <ButtonRow>
+        <Button
+          label={
+            lookup.isPending
+              ? t("activation.checking")
+              : t("activation.typeCode")
+          }
+          icon="keypad-outline"
+          variant="secondary"
+          isBusy={lookup.isPending}
+          isDisabled={isOffline}
+          onPress={() => setIsTyping(true)}
+        />
+        {previousCard && <Button label={t("common.done")} onPress={onDone} />}
+      </ButtonRow>
     </>
   )
 
   return (
     <Screen
       title={t("cards.activate")}
-      headerAction={
-        previousCard && (
-          <Button
-            label={t("common.done")}
-            icon="checkmark"
-            variant="inverse"
-            size="small"
-            onPress={onDone}
-          />
-        )
-      }
       footer={footer}
       isScrollable={isOffline}
     >
