@@ -35,6 +35,7 @@ export function ContactList({ contacts, onRefresh }: ContactListProps) {
           <ContactRow contact={contact} onOpen={openContact} />
         )}
         onRefresh={onRefresh}
+        scrollResetKey={deferredQuery}
         empty={
           <EmptyState
             illustration="search"
