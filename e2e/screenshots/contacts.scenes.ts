@@ -44,6 +44,16 @@ test("contact from a photo", async ({ app, page, context, t, capture }) => {
   await capture("contacts-pending")
 })
 
+test("contact with a card photo", async ({ app, page, t, capture }) => {
+  await app.signIn("empty", "/contacts")
+  await app.pressButton(t("contacts.add.takePhoto"))
+  await app.pressButton(t("contacts.form.save"))
+  await page.getByRole("searchbox").waitFor()
+  await page.getByText("Sunil Deshpande").click()
+  await page.getByText(t("contacts.card.private")).scrollIntoViewIfNeeded()
+  await capture("contacts-detail-photo")
+})
+
 test("contact photo failures", async ({ app, page, t, capture }) => {
   await app.signIn("empty", "/contacts")
   await page.getByText(t("contacts.empty.title")).waitFor()

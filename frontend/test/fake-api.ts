@@ -1,6 +1,6 @@
 import type { HttpTransport } from "@/services/api/api-fetch"
 
-export type FakeRequest = {
+type FakeRequest = {
   method: string
   path: string
   params: Record<string, string>

@@ -27,6 +27,14 @@ it.each([
   expect(adapters.links.openedUrls).toEqual([expectedUrl])
 })
 
+it("copies the phone number", async () => {
+  const { adapters } = await renderDetail(buildContact())
+
+  await pressButton("Copy 98765 43210")
+
+  expect(adapters.clipboard.text).toBe("98765 43210")
+})
+
 it("does not offer WhatsApp for a landline", async () => {
   await renderDetail(buildContact({ phone: "+912024451234" }))
 

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next"
 
 import { Button } from "@/components/button"
 import { useConfirm } from "@/components/confirm"
-import { IconButton } from "@/components/icon-button"
+import { Icon } from "@/components/icon"
 import { ListGroup } from "@/components/list-group"
 import { ListRow } from "@/components/list-row"
 import { MediaImage } from "@/components/media-image"
@@ -12,8 +12,8 @@ import { Screen } from "@/components/screen"
 import { Surface } from "@/components/surface"
 import { Text } from "@/components/text"
 import { useToast } from "@/components/toast"
+import { useCopyText } from "@/components/use-copy-text"
 import type { ScreenProps } from "@/navigation/route-params"
-import { useAdapters } from "@/providers/adapters-provider"
 import type { Contact } from "@/services/api/contacts"
 import { useRecordEdits } from "@/services/sync/synced-records"
 
@@ -24,26 +24,16 @@ type CopyRowProps = { field: "phone" | "email"; value: string }
 
 function CopyRow({ field, value }: CopyRowProps) {
   const { t } = useTranslation()
-  const toast = useToast()
-  const { clipboard } = useAdapters()
-
-  async function copyValue() {
-    await clipboard.copyText(value)
-    toast.showSuccess(t("common.copied"))
-  }
+  const copyText = useCopyText()
 
   return (
     <ListRow
       icon={field === "phone" ? "call-outline" : "mail-outline"}
       title={value}
       subtitle={t(`contacts.fields.${field}`)}
-      trailing={
-        <IconButton
-          icon="copy-outline"
-          label={t("contacts.detail.copy", { value })}
-          onPress={copyValue}
-        />
-      }
+      trailing={<Icon name="copy-outline" size={18} color="text-muted" />}
+      accessibilityLabel={t("contacts.detail.copy", { value })}
+      onPress={() => copyText(value)}
     />
   )
 }

@@ -1,6 +1,6 @@
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
-import { View } from "react-native"
+import { ScrollView, View } from "react-native"
 
 import { ActionMenu } from "@/components/action-menu"
 import { Chip } from "@/components/chip"
@@ -36,11 +36,17 @@ export function RecognizedLines({ lines, onAssign }: RecognizedLinesProps) {
   return (
     <View className="gap-1">
       <Text variant="secondary">{t("contacts.card.linesHint")}</Text>
-      <View className="flex-row flex-wrap gap-x-2">
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        className="-mx-4 grow-0"
+        contentContainerClassName="gap-2 px-4"
+      >
         {[...new Set(lines)].map((line) => (
           <Chip key={line} label={line} onPress={() => openMenu(line)} />
         ))}
-      </View>
+      </ScrollView>
       <ActionMenu
         isVisible={isMenuVisible}
         onClose={() => setIsMenuVisible(false)}

@@ -42,14 +42,17 @@ export function SignInScreen() {
         <View className="grow items-center justify-center rounded-b-[32px] bg-header py-4">
           <SignInArtwork />
         </View>
-        <View className="gap-2 px-5 pb-5 pt-7">
+        <View className="gap-2 px-5 pb-2 pt-6">
           <Text variant="title" role="heading">
             {t("signIn.title")}
           </Text>
           <Text color="text-muted">{t("signIn.message")}</Text>
         </View>
       </ScrollView>
-      <View className="gap-1 px-5" style={{ paddingBottom: insets.bottom + 8 }}>
+      <View
+        className="gap-1 px-5 pt-3"
+        style={{ paddingBottom: insets.bottom + 8 }}
+      >
         <ProviderButtons />
         <Button
           variant="text"

@@ -7,7 +7,7 @@ import type { SessionStore } from "@/services/session/session-store"
 
 import type { ApiClient } from "./client"
 
-export type DataContextValue = {
+type DataContextValue = {
   scope: AccountScope
   sessionStore: SessionStore
 }

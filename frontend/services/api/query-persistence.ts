@@ -1,5 +1,5 @@
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister"
-import type { Query, QueryClient } from "@tanstack/react-query"
+import type { InfiniteData, Query, QueryClient } from "@tanstack/react-query"
 import {
   persistQueryClientRestore,
   persistQueryClientSave,
@@ -10,6 +10,7 @@ import {
 import type { KeyValueStorage } from "@/services/device/types/storage"
 
 const SAVE_INTERVAL_MS = 1000
+const MAX_PERSISTED_PAGE_COUNT = 4
 const MAX_QUERY_AGE_MS = 90 * 24 * 60 * 60_000
 
 // The default keeps only successful queries, which would discard the last
@@ -22,6 +23,15 @@ function shouldPersistQuery({ state, meta }: Query): boolean {
   )
 }
 
+/** Scrolling far into a paged list must not make every later save slow. */
+function keepFirstPages(data: unknown): InfiniteData<unknown> {
+  const { pages, pageParams } = data as InfiniteData<unknown>
+  return {
+    pages: pages.slice(0, MAX_PERSISTED_PAGE_COUNT),
+    pageParams: pageParams.slice(0, MAX_PERSISTED_PAGE_COUNT),
+  }
+}
+
 /** Stores each query as successful and stale, so a launch refetches it. */
 function serializeClient(client: PersistedClient): string {
   const queries = client.clientState.queries.map(
@@ -32,6 +42,8 @@ function serializeClient(client: PersistedClient): string {
       meta,
       state: {
         ...state,
+        data:
+          queryType === "infinite" ? keepFirstPages(state.data) : state.data,
         status: "success",
         error: null,
         fetchFailureReason: null,

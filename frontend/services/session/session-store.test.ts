@@ -43,6 +43,22 @@ describe("a restart", () => {
     expect(device.listRecords()).toEqual([card])
   })
 
+  it("restores only the first four pages of a paged list", async () => {
+    await device.getScope().queryClient.prefetchInfiniteQuery({
+      queryKey: ["enquiries"],
+      queryFn: ({ pageParam }) => pageParam,
+      initialPageParam: 1,
+      getNextPageParam: (page) => page + 1,
+      pages: 6,
+    })
+    await advanceTime(CACHE_SAVE_DELAY_MS)
+
+    await device.restart()
+
+    const { pages } = device.getScope().queryClient.getQueryData(["enquiries"])
+    expect(pages).toEqual([1, 2, 3, 4])
+  })
+
   it("starts with an empty cache when the cache file is corrupt", async () => {
     device.fileStorage.items.set("account-user-1-query-cache", "{")
     // The persistence library logs the parse error in development builds.
