@@ -1,12 +1,12 @@
 import { useIsFocused } from "@react-navigation/native"
-import { useEffect, useRef, useState, type ReactNode } from "react"
+import { useEffect, useRef, useState } from "react"
 import { useTranslation } from "react-i18next"
-import { ScrollView, View } from "react-native"
+import { View } from "react-native"
 import { createScanFilter } from "@/lib/scan-filter"
 import { useAdapters } from "@/providers/adapters-provider"
 import { useAppLock } from "@/store/app-lock-store"
-import { EmptyState } from "./empty-state"
 import { IconButton } from "./icon-button"
+import { ScannerMessage } from "./scanner-message"
 import { Text } from "./text"
 import { useAppStatus } from "./use-app-status"
 import { useCameraPermission } from "./use-camera-permission"
@@ -33,48 +33,34 @@ export function QrScanner(props: QrScannerProps) {
   }
   if (permission !== "granted") {
     return (
-      <ScannerMessage>
-        <EmptyState
-          illustration="camera"
-          title={t("scanner.denied.title")}
-          message={t(`scanner.denied.${permission}`)}
-          action={
-            permission === "blocked"
-              ? {
-                  label: t("common.openSettings"),
-                  icon: "settings-outline",
-                  onPress: () => void links.openAppSettings(),
-                }
-              : { label: t("scanner.allow"), onPress: requestPermission }
-          }
-        />
-      </ScannerMessage>
+      <ScannerMessage
+        title={t("scanner.denied.title")}
+        message={t(`scanner.denied.${permission}`)}
+        action={
+          permission === "blocked"
+            ? {
+                label: t("common.openSettings"),
+                icon: "settings-outline",
+                onPress: () => void links.openAppSettings(),
+              }
+            : { label: t("scanner.allow"), onPress: requestPermission }
+        }
+      />
     )
   }
   if (hasCameraFailed) {
     return (
-      <ScannerMessage>
-        <EmptyState
-          illustration="camera"
-          title={t("scanner.failed.title")}
-          message={t("scanner.failed.message")}
-          action={{
-            label: t("common.retry"),
-            onPress: () => setHasCameraFailed(false),
-          }}
-        />
-      </ScannerMessage>
+      <ScannerMessage
+        title={t("scanner.failed.title")}
+        message={t("scanner.failed.message")}
+        action={{
+          label: t("common.retry"),
+          onPress: () => setHasCameraFailed(false),
+        }}
+      />
     )
   }
   return <LiveScanner {...props} onError={() => setHasCameraFailed(true)} />
-}
-
-function ScannerMessage({ children }: { children: ReactNode }) {
-  return (
-    <ScrollView className="flex-1" contentContainerClassName="grow p-4">
-      {children}
-    </ScrollView>
-  )
 }
 
 type LiveScannerProps = QrScannerProps & { onError: () => void }
@@ -108,7 +94,11 @@ function LiveScanner({ onScan, hint, isPaused, onError }: LiveScannerProps) {
         />
       ) : null}
       <Viewfinder>
-        <Text color="on-inverse" weight="semibold" className="text-center">
+        <Text
+          color="on-inverse"
+          weight="semibold"
+          className="shrink text-center"
+        >
           {hint}
         </Text>
         <View className="rounded-full border border-on-inverse-muted">

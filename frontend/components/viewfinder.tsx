@@ -7,14 +7,17 @@ const MAX_FRAME_SIZE = 264
 const CORNER_RADIUS = 24
 const CORNER_ARM_LENGTH = 22
 /** Kept free under the frame for `children`. */
-const CONTROLS_HEIGHT = 132
+const CONTROLS_HEIGHT = { column: 132, row: 72 }
+/** In a shorter area, `children` share a row to leave room for the frame. */
+const MIN_COLUMN_HEIGHT = 400
 
 /** Dims the camera around a square frame, and shows `children` under it. */
 export function Viewfinder({ children }: { children: ReactNode }) {
   const colors = useThemeColors()
   const [{ width, height }, setLayout] = useState({ width: 0, height: 0 })
 
-  const freeHeight = height - CONTROLS_HEIGHT
+  const flexDirection = height < MIN_COLUMN_HEIGHT ? "row" : "column"
+  const freeHeight = height - CONTROLS_HEIGHT[flexDirection]
   const size = Math.min(MAX_FRAME_SIZE, width - 96, freeHeight - 32)
   const left = (width - size) / 2
   const top = (freeHeight - size) / 2 + 8
@@ -42,8 +45,8 @@ export function Viewfinder({ children }: { children: ReactNode }) {
         </Svg>
       ) : null}
       <View
-        className="items-center gap-3 px-6"
-        style={{ marginTop: Math.max(top + size + 18, 0) }}
+        className="items-center justify-center gap-3 px-6"
+        style={{ flexDirection, marginTop: Math.max(top + size + 18, 0) }}
       >
         {children}
       </View>

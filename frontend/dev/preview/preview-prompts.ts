@@ -8,6 +8,8 @@ import { createFakeTag, type FakeTag } from "../fakes/fake-nfc"
 import { createSignInSuccess } from "../fakes/fake-security"
 import { showDialog, type DialogChoice } from "./preview-dialog"
 
+const MAX_LISTED_CARDS = 4
+
 const TEST_LOGINS = [
   { label: "cafe", detail: "A café with 90 days of taps", value: "cafe" },
   { label: "empty", detail: "Verified, with no data", value: "empty" },
@@ -85,7 +87,7 @@ export async function promptForQrCode({
   const cardChoices = await fetchUnassignedCards(apiUrl).catch(() => [])
   const content = await showDialog({
     title: "Show a QR code to the camera",
-    choices: [...cardChoices, ...SAMPLE_QR_CODES],
+    choices: [...cardChoices.slice(0, MAX_LISTED_CARDS), ...SAMPLE_QR_CODES],
     inputLabel: "QR content",
   })
   if (content !== null && camera.isRunning) camera.scan(content)
