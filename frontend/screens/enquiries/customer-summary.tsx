@@ -5,20 +5,13 @@ import { View } from "react-native"
 
 import { Avatar } from "@/components/avatar"
 import { Button } from "@/components/button"
+import { IconButton } from "@/components/icon-button"
 import { Surface } from "@/components/surface"
 import { Text } from "@/components/text"
 import type { Enquiry } from "@/services/api/enquiry-cache"
 
 import { EnquiryStateBadge } from "./enquiry-state-badge"
-import { EnquiryStateButton } from "./enquiry-state-button"
 import { useCustomerLinks } from "./use-customer-links"
-
-// Two equal columns. A label that is too long for one takes the whole row.
-const BUTTON_APPEARANCE = {
-  variant: "secondary",
-  size: "small",
-  className: "min-w-[48%] max-w-full grow",
-} as const
 
 export function CustomerSummary({ enquiry }: { enquiry: Enquiry }) {
   const { t } = useTranslation()
@@ -48,20 +41,24 @@ export function CustomerSummary({ enquiry }: { enquiry: Enquiry }) {
       </View>
       <View className="flex-row flex-wrap gap-2">
         <Button
-          {...BUTTON_APPEARANCE}
+          variant="secondary"
+          size="small"
+          className="grow"
           icon="logo-whatsapp"
           label={t("common.whatsapp")}
           onPress={openWhatsApp}
         />
         <Button
-          {...BUTTON_APPEARANCE}
+          variant="secondary"
+          size="small"
+          className="grow"
           icon="call"
           label={t("common.call")}
           onPress={openDialer}
         />
-        <Button
-          {...BUTTON_APPEARANCE}
-          icon="person-add"
+        <IconButton
+          variant="tint"
+          icon="person-add-outline"
           label={t("enquiries.detail.saveContact")}
           onPress={() =>
             navigation.navigate("ContactForm", {
@@ -69,7 +66,6 @@ export function CustomerSummary({ enquiry }: { enquiry: Enquiry }) {
             })
           }
         />
-        <EnquiryStateButton {...BUTTON_APPEARANCE} enquiry={enquiry} />
       </View>
     </Surface>
   )

@@ -118,7 +118,7 @@ describe("replying", () => {
 
     typeReply("a".repeat(1001))
 
-    expect(screen.getByText(/within 1,000 characters/)).toBeOnTheScreen()
+    expect(screen.getByText(/to 1,000 characters/)).toBeOnTheScreen()
   })
 
   it("keeps the text when sending fails", async () => {

@@ -11,6 +11,7 @@ import { useEnquiry, useMarkEnquiryRead } from "@/services/api/enquiries"
 import { useAppLock } from "@/store/app-lock-store"
 
 import { CustomerSummary } from "./customer-summary"
+import { EnquiryStateButton } from "./enquiry-state-button"
 import { EnquiryThread } from "./enquiry-thread"
 import { ForwardReplySheet } from "./forward-reply-sheet"
 import { ReplyComposer } from "./reply-composer"
@@ -18,7 +19,7 @@ import { ReplyComposer } from "./reply-composer"
 function DetailSkeleton() {
   return (
     <>
-      <Skeleton className="h-52 rounded-card" />
+      <Skeleton className="h-40 rounded-card" />
       <Skeleton className="h-24 w-4/5 rounded-card" />
     </>
   )
@@ -40,19 +41,20 @@ export function EnquiryDetailScreen({ route }: ScreenProps<"EnquiryDetail">) {
     if (isUnread && !isOffline && !isLocked) markRead()
   }, [isUnread, isOffline, isLocked, markRead])
 
-  function handleReplied(replyText: string) {
+  function closeForwardSheet() {
+    setForwardedText(null)
     scrollRef.current?.scrollToEnd()
-    setForwardedText(replyText)
   }
 
   return (
     <Screen
       title={t("enquiries.detail.title")}
+      headerAction={query.data && <EnquiryStateButton enquiry={query.data} />}
       scrollRef={scrollRef}
       onRefresh={() => query.refetch()}
       footer={
         query.data && (
-          <ReplyComposer enquiryId={enquiryId} onReplied={handleReplied} />
+          <ReplyComposer enquiryId={enquiryId} onReplied={setForwardedText} />
         )
       }
     >
@@ -65,7 +67,7 @@ export function EnquiryDetailScreen({ route }: ScreenProps<"EnquiryDetail">) {
               <ForwardReplySheet
                 enquiry={enquiry}
                 replyText={forwardedText}
-                onClose={() => setForwardedText(null)}
+                onClose={closeForwardSheet}
               />
             )}
           </>

@@ -1,4 +1,3 @@
-import type { ComponentProps } from "react"
 import { useTranslation } from "react-i18next"
 
 import { Button } from "@/components/button"
@@ -7,16 +6,8 @@ import { useSetEnquiryState } from "@/services/api/enquiries"
 import type { Enquiry } from "@/services/api/enquiry-cache"
 import { getErrorMessage } from "@/services/api/error-message"
 
-type EnquiryStateButtonProps = { enquiry: Enquiry } & Pick<
-  ComponentProps<typeof Button>,
-  "variant" | "size" | "className"
->
-
 /** Closes an open enquiry, and reopens a closed one. */
-export function EnquiryStateButton({
-  enquiry,
-  ...appearance
-}: EnquiryStateButtonProps) {
+export function EnquiryStateButton({ enquiry }: { enquiry: Enquiry }) {
   const { t } = useTranslation()
   const toast = useToast()
   const { mutate, isPending } = useSetEnquiryState(enquiry.id)
@@ -36,7 +27,9 @@ export function EnquiryStateButton({
 
   return (
     <Button
-      {...appearance}
+      variant="inverse"
+      size="small"
+      className="mr-2"
       icon={isClosed ? "arrow-undo" : "checkmark-done"}
       label={
         isClosed
