@@ -15,7 +15,7 @@ const EXPORTS = {
   "contacts.vcf": { subject: "contacts", mimeType: "text/vcard" },
 } as const
 
-export type ExportName = keyof typeof EXPORTS
+type ExportName = keyof typeof EXPORTS
 
 /** Downloads an export and opens the share sheet. A failure shows a toast. */
 export function useExport() {

@@ -6,7 +6,7 @@ import { useTranslation } from "./kit/page-context.ts"
 import { addLanguageParameter } from "./kit/page-language.ts"
 import { definePage } from "./kit/page.tsx"
 
-export type EnquiryErrorPageProps = EnquiryFormProps & {
+type EnquiryErrorPageProps = EnquiryFormProps & {
   failure: "invalid" | "rateLimited" | "serviceUnavailable"
   retryAfterMinutes?: number
 }

@@ -7,7 +7,7 @@ import type {
   EnquiryUpdate,
 } from "../schemas/enquiries.schemas.ts"
 
-export type EnquiryKey = { ownerId: string; id: string }
+type EnquiryKey = { ownerId: string; id: string }
 
 const ENQUIRY_COLUMNS = `id, owner_id AS "ownerId", profile_id AS "profileId",
   profile_name AS "profileName", name, phone, message, state, replies,

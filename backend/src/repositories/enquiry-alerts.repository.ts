@@ -2,7 +2,7 @@ import type { Queryable } from "../lib/database.ts"
 import { MAX_UNREAD_SMS_PER_DAY } from "../rules/enquiry-limits.ts"
 import { INDIA_TIME_ZONE } from "../rules/india-time.ts"
 
-export type UnreadAlert = { ownerId: string; phone: string; count: number }
+type UnreadAlert = { ownerId: string; phone: string; count: number }
 
 /**
  * Marks the unread enquiries received in `period` as covered by an SMS sent

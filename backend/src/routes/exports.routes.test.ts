@@ -1,6 +1,6 @@
 import { parse } from "csv-parse/sync"
 import ICAL from "ical.js"
-import { beforeEach, describe, expect, it } from "vitest"
+import { beforeEach, describe, expect, it, onTestFinished } from "vitest"
 import { createCard, tapCard } from "../test/cards.factories.ts"
 import { createEnquiry, insertEnquiries } from "../test/enquiries.factories.ts"
 import { setUpTestServer } from "../test/test-server.ts"
@@ -146,6 +146,17 @@ describe("GET /exports/enquiries.csv", () => {
     await insertEnquiries(server, owner, 1500)
 
     expect(await downloadCsv("enquiries")).toHaveLength(1500)
+  })
+})
+
+it("aborts the response when a query fails after the first chunk", async () => {
+  await server.pool.query("ALTER TABLE contacts RENAME notes TO renamed_notes")
+  onTestFinished(() =>
+    server.pool.query("ALTER TABLE contacts RENAME renamed_notes TO notes"),
+  )
+
+  await expect(owner.api.get("/exports/contacts.csv")).rejects.toMatchObject({
+    code: "ECONNRESET",
   })
 })
 

@@ -27,9 +27,8 @@ export function EnquiryStateButton({ enquiry }: { enquiry: Enquiry }) {
 
   return (
     <Button
-      variant="inverse"
+      variant="text"
       size="small"
-      className="mr-2"
       icon={isClosed ? "arrow-undo" : "checkmark-done"}
       label={
         isClosed

@@ -26,7 +26,7 @@ export function EnquiryThread({ enquiry, onForward }: EnquiryThreadProps) {
           size="small"
           icon="arrow-redo-outline"
           label={t("enquiries.reply.forward")}
-          className="-mr-3 -mt-2 self-end"
+          className="-mt-2 self-end"
           onPress={() => onForward(lastReply.text)}
         />
       )}
