@@ -8,6 +8,14 @@ CREATE TABLE menus (
 );
 CREATE INDEX ON menus (owner_id);
 
+-- The pages of a menu's PDF as images, which stay for as long as the PDF does.
+CREATE TABLE pdf_pages (
+  pdf_key text PRIMARY KEY REFERENCES media ON DELETE CASCADE,
+  -- Null until rendered; empty if the PDF cannot be rendered.
+  page_keys text[]
+);
+CREATE INDEX ON pdf_pages (pdf_key) WHERE page_keys IS NULL;
+
 CREATE TABLE cards (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   code text NOT NULL UNIQUE,
