@@ -2,7 +2,7 @@ import { Readable } from "node:stream"
 
 import type { MediaFileId, MediaStore } from "../src/gateways/media-store.ts"
 
-export type FakeMediaStore = MediaStore & {
+type FakeMediaStore = MediaStore & {
   /** Each path is `<ownerId>/<fileName>`. */
   listPaths: () => string[]
 }

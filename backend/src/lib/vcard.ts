@@ -1,4 +1,4 @@
-export type VCard = {
+type VCard = {
   name: string
   organization?: string
   title?: string

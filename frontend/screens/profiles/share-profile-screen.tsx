@@ -9,6 +9,7 @@ import { Notice } from "@/components/notice"
 import { Screen } from "@/components/screen"
 import { Text } from "@/components/text"
 import { useToast } from "@/components/toast"
+import { useCopyText } from "@/components/use-copy-text"
 import type { ScreenProps } from "@/navigation/route-params"
 import { useAdapters } from "@/providers/adapters-provider"
 import type { Profile } from "@/services/api/profiles"
@@ -21,8 +22,9 @@ const GUTTER = 16
 
 function ShareOptions({ profile }: { profile: Profile }) {
   const { t } = useTranslation()
-  const { clipboard, sharing, viewCapture } = useAdapters()
+  const { sharing, viewCapture } = useAdapters()
   const toast = useToast()
+  const copyText = useCopyText()
   const { width } = useWindowDimensions()
   const imageRef = useRef<View>(null)
   const onError = () => toast.showError(t("profiles.share.failed"))
@@ -36,11 +38,6 @@ function ShareOptions({ profile }: { profile: Profile }) {
   })
   const linkSharing = useMutation({
     mutationFn: () => sharing.shareText(profile.url),
-    onError,
-  })
-  const linkCopying = useMutation({
-    mutationFn: () => clipboard.copyText(profile.url),
-    onSuccess: () => toast.showSuccess(t("profiles.share.linkCopied")),
     onError,
   })
 
@@ -69,7 +66,7 @@ function ShareOptions({ profile }: { profile: Profile }) {
               size="small"
               icon="copy-outline"
               label={t("profiles.share.copyLink")}
-              onPress={linkCopying.mutate}
+              onPress={() => copyText(profile.url)}
             />
           </ButtonRow>
         </>
