@@ -54,7 +54,9 @@ export async function findReadableMedia(
          JOIN card_destinations AS destination ON destination.menu_id = menus.id
          WHERE menus.owner_id = media.owner_id
            AND destination.owner_id = media.owner_id
-           AND $1 = ANY (menus.media_keys)
+           AND $1 = ANY (menus.media_keys || (
+             SELECT page_keys FROM pdf_pages WHERE pdf_key = menus.media_keys[1]
+           ))
            AND destination.card_state = 'active'
            AND NOT destination.is_suspended
        )
@@ -91,6 +93,7 @@ export async function deleteUnusedMedia(
     `WITH referenced (key) AS (
        SELECT unnest(photo_keys || brochure_key) FROM profiles
        UNION ALL SELECT unnest(media_keys) FROM menus
+       UNION ALL SELECT unnest(page_keys) FROM pdf_pages
        UNION ALL SELECT card_photo_key FROM contacts
        UNION ALL SELECT screenshot_key FROM support_requests
      )
