@@ -45,7 +45,6 @@ test("acceptance check 5: five taps at 10:xx IST show at hour 10 and in the day'
 test("a customer's tap shows on returning to Home", async ({
   app,
   backend,
-  customerPage,
   page,
   signInToApi,
 }) => {
@@ -54,7 +53,7 @@ test("a customer's tap shows on returning to Home", async ({
   await page.getByText("No taps this week yet").waitFor()
   await page.getByRole("tab", { name: "More" }).click()
 
-  await customerPage.goto(card.url)
+  await page.request.get(card.url, { maxRedirects: 0 })
   await page.getByRole("tab", { name: "Home" }).click()
 
   await expect(

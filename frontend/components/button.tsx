@@ -66,7 +66,7 @@ export function Button({
       aria-busy={isBusy}
       disabled={isBusy || isDisabled}
       onPress={() => onPress()}
-      className={`flex-row items-center justify-center py-2 ${variantClassName} ${sizeClassName} ${isDisabled ? "opacity-50" : ""} ${className}`}
+      className={`max-w-full flex-row items-center justify-center py-2 ${variantClassName} ${sizeClassName} ${isDisabled ? "opacity-50" : ""} ${className}`}
     >
       {isBusy && <Spinner color={color} />}
       {!isBusy && icon && <Icon name={icon} size={iconSize} color={color} />}

@@ -42,7 +42,7 @@ export function DialogPanel({
       <View
         role="dialog"
         aria-label={title}
-        className="w-full max-w-sm shrink rounded-3xl bg-surface"
+        className="w-full max-w-sm shrink rounded-3xl border border-divider bg-surface"
         style={OVERLAY_SHADOW}
       >
         <ScrollView

@@ -12,11 +12,11 @@ const NOTICE_TONES = {
     icon: "information-circle",
   },
   success: {
-    className: "bg-success/10",
+    className: "bg-success-tint",
     color: "success",
     icon: "checkmark-circle",
   },
-  warning: { className: "bg-primary/25", color: "accent", icon: "warning" },
+  warning: { className: "bg-warning-tint", color: "accent", icon: "warning" },
   danger: {
     className: "bg-danger-tint",
     color: "danger",

@@ -61,7 +61,9 @@ export function ScreenHeader({
           ) : null}
         </View>
         {action && (
-          <View className="flex-row items-center gap-1">{action}</View>
+          <View className="max-w-[55%] flex-row items-center gap-1">
+            {action}
+          </View>
         )}
       </View>
     </View>

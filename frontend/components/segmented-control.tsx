@@ -22,7 +22,7 @@ export function SegmentedControl<Value extends string | number>({
             className="min-h-11 flex-1 p-[3px]"
           >
             <View
-              className={`grow justify-center rounded-[11px] p-1 ${isSelected ? "bg-surface" : "bg-surface-muted"}`}
+              className={`grow justify-center rounded-[11px] p-1 ${isSelected ? "bg-surface-raised" : "bg-surface-muted"}`}
               style={isSelected ? SURFACE_SHADOW : undefined}
             >
               <Text

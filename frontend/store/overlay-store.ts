@@ -1,7 +1,7 @@
 import type { ReactNode } from "react"
 import { createStore } from "zustand"
 
-export type OverlayEntry = {
+type OverlayEntry = {
   element: ReactNode
   onRequestClose: () => void
   /** A hidden overlay stays mounted, so that its state survives. */

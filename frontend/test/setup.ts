@@ -1,11 +1,10 @@
 import { format } from "node:util"
-import { notifyManager } from "@tanstack/react-query"
-import { act, configure } from "@testing-library/react-native"
+import { configure } from "@testing-library/react-native"
 import { Platform } from "react-native"
 
 jest.mock(
   "react-native-safe-area-context",
-  () => require("react-native-safe-area-context/jest/mock").default,
+  () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 )
 
 // Without a layout engine, FlashList needs sizes to render any row.
@@ -31,9 +30,6 @@ jest.mock("expo-font", () => ({
 jest.spyOn(Platform, "isDisableAnimations", "get").mockReturnValue(true)
 
 configure({ asyncUtilTimeout: 10_000 })
-
-// Renders each query result at once instead of on the scheduler's next turn.
-notifyManager.setNotifyFunction((notify) => act(notify))
 
 // FlashList, the tab view and toasts set state from real timers, so whether
 // React prints this test-only reminder depends on the machine's speed.
