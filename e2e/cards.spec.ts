@@ -14,15 +14,6 @@ async function openNewCard({ app, backend, signInToApi }) {
   return { api, card }
 }
 
-/** Playwright's own events omit navigations to another app's URL scheme. */
-async function recordScriptNavigations(page) {
-  const urls = []
-  const session = await page.context().newCDPSession(page)
-  session.on("Page.frameRequestedNavigation", ({ url }) => urls.push(url))
-  await session.send("Page.enable")
-  return urls
-}
-
 async function saveUpiDestination({ app, page }, upiId) {
   await app.pressButton("Change destination")
   await page.getByRole("radio", { name: "UPI" }).click()
@@ -88,9 +79,10 @@ test("acceptance check 3: after a change to UPI, the next tap opens a payment in
   await expect
     .poll(() => findCard(api, "Counter"))
     .toMatchObject({ destType: "upi" })
-  const launchedUrls = await recordScriptNavigations(customerPage)
-  await customerPage.goto(card.url, { waitUntil: "commit" })
-  await expect.poll(() => launchedUrls).toEqual([UPI_LINK])
+  // Chromium has no UPI app, so the launch is reported as a failed request.
+  const launch = customerPage.waitForEvent("requestfailed")
+  await customerPage.goto(card.url)
+  expect((await launch).url()).toBe(UPI_LINK)
 })
 
 test("acceptance check 4: the UPI ID shop@ is blocked with a message", async ({

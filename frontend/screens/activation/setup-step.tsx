@@ -25,6 +25,7 @@ import {
   hasTypedChanges,
   toDestinationFormValues,
 } from "../destination/destination-form"
+import { useChoiceErrorToast } from "../destination/use-choice-error-toast"
 import {
   resolveActivationForm,
   type ActivationFormValues,
@@ -50,6 +51,7 @@ export function SetupStep({
   const { phone, publicBaseUrl } = useCurrentUser()
   const activation = useCardActivation()
   const confirmDiscard = useConfirmDiscard()
+  const showChoiceError = useChoiceErrorToast()
   const form = useForm<ActivationFormValues, unknown, CardSetup>({
     defaultValues: {
       ...toDestinationFormValues(initialDestination, phone),
@@ -60,11 +62,13 @@ export function SetupStep({
   const isDirty = hasTypedChanges(form.formState.dirtyFields)
   useDiscardGuard(isDirty)
 
-  const activate = form.handleSubmit((setup) =>
-    activation.mutate(
-      { ...setup, code: card.code },
-      { onSuccess: onActivated },
-    ),
+  const activate = form.handleSubmit(
+    (setup) =>
+      activation.mutate(
+        { ...setup, code: card.code },
+        { onSuccess: onActivated },
+      ),
+    showChoiceError,
   )
 
   async function returnToScanner() {

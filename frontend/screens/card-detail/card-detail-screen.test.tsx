@@ -125,6 +125,15 @@ describe("releasing a card", () => {
     expect(getCurrentRoute().params).toEqual({ screen: "Cards" })
   })
 
+  it("releases nothing when authentication fails", async () => {
+    const { api, adapters } = await renderCardDetail()
+    adapters.biometrics.result = "failed"
+
+    await confirmRelease()
+
+    expect(api.getRequests("POST /cards/:id/release")).toEqual([])
+  })
+
   it("keeps the card and reports the failure when offline", async () => {
     const { adapters } = await renderCardDetail()
     act(() => adapters.network.setOnline(false))

@@ -6,7 +6,8 @@ import { ActionMenu } from "@/components/action-menu"
 import { useConfirm } from "@/components/confirm"
 import { IconButton } from "@/components/icon-button"
 import { useToast } from "@/components/toast"
-import { useAdapters } from "@/providers/adapters-provider"
+import { useCopyText } from "@/components/use-copy-text"
+import { useDeviceConfirmation } from "@/components/use-device-confirmation"
 import { useCurrentUser } from "@/services/api/account"
 import { useCardRelease, type Card } from "@/services/api/cards"
 import { getErrorMessage } from "@/services/api/error-message"
@@ -15,25 +16,24 @@ export function CardMenu({ card }: { card: Card }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const { publicBaseUrl } = useCurrentUser()
-  const { clipboard } = useAdapters()
+  const copyText = useCopyText()
+  const confirmWithDevice = useDeviceConfirmation()
   const release = useCardRelease()
   const confirm = useConfirm()
   const toast = useToast()
   const [isOpen, setIsOpen] = useState(false)
 
-  async function copyLink() {
-    await clipboard.copyText(buildCardLink(publicBaseUrl, card.code, "qr"))
-    toast.showSuccess(t("common.copied"))
-  }
-
   async function releaseCard() {
+    const title = t("cardDetail.release.title", { name: card.name })
     const isConfirmed = await confirm({
-      title: t("cardDetail.release.title", { name: card.name }),
+      title,
       message: t("cardDetail.release.message"),
       confirmLabel: t("cardDetail.release.action"),
       isDestructive: true,
     })
-    if (!isConfirmed) return
+    // Anyone can activate a released card with another UPI ID, so a release
+    // needs the same authentication as a UPI change.
+    if (!isConfirmed || !(await confirmWithDevice(title))) return
 
     try {
       await release.mutateAsync(card.id)
@@ -60,7 +60,8 @@ export function CardMenu({ card }: { card: Card }) {
           {
             label: t("cardDetail.copyLink"),
             icon: "link-outline",
-            onPress: copyLink,
+            onPress: () =>
+              copyText(buildCardLink(publicBaseUrl, card.code, "qr")),
           },
           {
             label: t("checkCards.title"),

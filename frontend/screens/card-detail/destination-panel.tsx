@@ -1,29 +1,25 @@
-import { findLiveTimeWindow } from "@rules/time-windows"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { Button } from "@/components/button"
 import { Divider } from "@/components/divider"
 import { Surface } from "@/components/surface"
-import { useCurrentMinute } from "@/lib/use-current-minute"
 import { useFormatters } from "@/lib/use-formatters"
 import type { Card } from "@/services/api/cards"
 import { useMenus } from "@/services/api/menus"
 import { DestinationOverview } from "../destination/destination-overview"
 import { DestinationSheet } from "../destination/destination-sheet"
 import { MenuEditorSheet } from "../menus/menu-editor-sheet"
+import { useLiveTimeWindow } from "../time-windows/use-live-time-window"
 
 export function DestinationPanel({ card }: { card: Card }) {
   const { t } = useTranslation()
   const { formatClockTime } = useFormatters()
-  const now = useCurrentMinute()
+  const liveWindow = useLiveTimeWindow(card)
   const menu = useMenus().data?.find(({ id }) => id === card.menuId)
   const [openSheet, setOpenSheet] = useState<"destination" | "menu" | null>(
     null,
   )
   const closeSheet = () => setOpenSheet(null)
-
-  const isServing = card.state === "active" && card.suspensionReason === null
-  const liveWindow = isServing && findLiveTimeWindow(card.timeWindows, now)
 
   function getLabel(): string {
     if (card.state === "paused") return t("cardDetail.opensWhenResumed")

@@ -71,7 +71,7 @@ export function HistoryList({ card }: { card: Card }) {
       })}
       {visibleEntries.length < entries.length && (
         <Button
-          label={t("cardHistory.showAll")}
+          label={t("cardHistory.showMore")}
           variant="text"
           onPress={() => setIsExpanded(true)}
         />

@@ -2,8 +2,7 @@ import type { Tone } from "@rules/design-tokens"
 import { useTranslation } from "react-i18next"
 import { Badge } from "@/components/badge"
 import type { Card } from "@/services/api/cards"
-
-type CardStatus = "suspended" | "pending" | "paused" | "inactive" | "active"
+import { getCardStatus, type CardStatus } from "./card-status"
 
 const STATUS_TONES: Record<CardStatus, Tone> = {
   suspended: "red",
@@ -11,14 +10,6 @@ const STATUS_TONES: Record<CardStatus, Tone> = {
   paused: "amber",
   inactive: "orange",
   active: "green",
-}
-
-/** The one state that the owner most needs to know about. */
-function getCardStatus(card: Card): CardStatus {
-  if (card.suspensionReason !== null) return "suspended"
-  if (card.isPending) return "pending"
-  if (card.state === "paused") return "paused"
-  return card.isInactive ? "inactive" : "active"
 }
 
 type CardStatusBadgeProps = { card: Card; isActiveHidden?: boolean }

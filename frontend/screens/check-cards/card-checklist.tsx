@@ -32,12 +32,18 @@ export function CardChecklist({ cards }: { cards: Card[] }) {
         <Text variant="label" isTabular className="shrink">
           {progress}
         </Text>
-        <View className="min-w-20 flex-1">
+        <View className="min-w-10 flex-1">
           <ProgressBar
             value={checkedIds.size / cards.length}
             label={progress}
           />
         </View>
+        {warningCount > 0 && (
+          <Badge
+            label={t("checkCards.warningCount", { count: warningCount })}
+            tone="red"
+          />
+        )}
       </View>
       {checkedIds.size === cards.length && (
         <Notice

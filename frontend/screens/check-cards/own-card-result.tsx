@@ -4,26 +4,21 @@ import { useDestinationSummary } from "@/components/use-destination-summary"
 import { getLiveDestination } from "@/lib/card-destinations"
 import { useCurrentMinute } from "@/lib/use-current-minute"
 import type { Card } from "@/services/api/cards"
-
-function getInterruption(card: Card) {
-  if (card.suspensionReason !== null) return "suspended"
-  if (card.isPending) return "pending"
-  return card.state === "paused" ? "paused" : null
-}
+import { getCardStatus } from "../cards/card-status"
 
 export function OwnCardResult({ card }: { card: Card }) {
   const { t } = useTranslation()
   const destination = getLiveDestination(card, useCurrentMinute())
   const { value, line } = useDestinationSummary()(destination)
-  const interruption = getInterruption(card)
+  const status = getCardStatus(card)
   const title = t("checkCards.results.ownTitle", { name: card.name })
 
-  if (interruption) {
+  if (status !== "active" && status !== "inactive") {
     return (
       <Notice
         tone="warning"
         title={title}
-        message={t(`checkCards.results.${interruption}`)}
+        message={t(`checkCards.results.${status}`)}
       />
     )
   }

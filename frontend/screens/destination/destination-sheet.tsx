@@ -16,6 +16,7 @@ import {
   validateDestinationForm,
   type DestinationFormValues,
 } from "./destination-form"
+import { useChoiceErrorToast } from "./use-choice-error-toast"
 
 function findSharedDestination(cards: Card[]): Destination | undefined {
   const [firstCard] = cards
@@ -39,6 +40,7 @@ export function DestinationSheet({
   const { phone, publicBaseUrl } = useCurrentUser()
   const { changeDestinations } = useCardEdits()
   const confirmDiscard = useConfirmDiscard()
+  const showChoiceError = useChoiceErrorToast()
   const form = useForm<DestinationFormValues, unknown, Destination>({
     defaultValues: toDestinationFormValues(findSharedDestination(cards), phone),
     resolver: (values) => {
@@ -53,7 +55,7 @@ export function DestinationSheet({
   })
   const { dirtyFields, isSubmitting } = form.formState
 
-  const save = form.handleSubmit(async (destination) => {
+  async function saveDestination(destination: Destination) {
     const changedCards = cards.filter(
       (card) => !isSameDestination(card, destination),
     )
@@ -64,7 +66,8 @@ export function DestinationSheet({
     }
     onSaved?.()
     onClose()
-  })
+  }
+  const save = form.handleSubmit(saveDestination, showChoiceError)
 
   async function requestClose() {
     if (!hasTypedChanges(dirtyFields) || (await confirmDiscard())) onClose()

@@ -1,5 +1,4 @@
 import { MAX_TIME_WINDOW_COUNT } from "@rules/card-limits"
-import { findLiveTimeWindow } from "@rules/time-windows"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { Badge } from "@/components/badge"
@@ -7,21 +6,18 @@ import { DestinationIcon } from "@/components/destination-icon"
 import { ListGroup } from "@/components/list-group"
 import { ListRow } from "@/components/list-row"
 import { useDestinationSummary } from "@/components/use-destination-summary"
-import { useCurrentMinute } from "@/lib/use-current-minute"
 import type { Card } from "@/services/api/cards"
 import { TimeWindowSheet } from "./time-window-sheet"
 import { usePeriodLabels } from "./use-period-labels"
+import { useLiveTimeWindow } from "./use-live-time-window"
 
 export function TimeWindowList({ card }: { card: Card }) {
   const { t } = useTranslation()
   const { formatDays, formatHours } = usePeriodLabels()
   const summarizeDestination = useDestinationSummary()
-  const now = useCurrentMinute()
+  const liveWindow = useLiveTimeWindow(card)
   const [editedIndex, setEditedIndex] = useState<number | null>(null)
   const { timeWindows } = card
-  const isServing =
-    card.state === "active" && card.suspensionReason === null && !card.isPending
-  const liveWindow = isServing && findLiveTimeWindow(timeWindows, now)
   const hasWindows = timeWindows.length > 0
 
   return (
@@ -39,7 +35,8 @@ export function TimeWindowList({ card }: { card: Card }) {
             key={index}
             title={formatHours(timeWindow)}
             titleAccessory={
-              timeWindow === liveWindow && (
+              timeWindow === liveWindow &&
+              !card.isPending && (
                 <Badge label={t("timeWindows.liveNow")} tone="green" />
               )
             }

@@ -6,13 +6,12 @@ import { Button } from "@/components/button"
 import { useConfirm } from "@/components/confirm"
 import { useConfirmDiscard } from "@/components/discard-guard"
 import { Text } from "@/components/text"
-import { useToast } from "@/components/toast"
-import { getValidationMessage } from "@/lib/forms"
 import { useCurrentUser } from "@/services/api/account"
 import type { Card } from "@/services/api/cards"
 import { useCardEdits } from "../cards/use-card-edits"
 import { DestinationFields } from "../destination/destination-fields"
 import { hasTypedChanges } from "../destination/destination-form"
+import { useChoiceErrorToast } from "../destination/use-choice-error-toast"
 import { TimeRangeFields } from "./time-range-fields"
 import {
   resolveTimeWindowForm,
@@ -38,7 +37,7 @@ export function TimeWindowSheet({
   const { changeDestinations } = useCardEdits()
   const confirm = useConfirm()
   const confirmDiscard = useConfirmDiscard()
-  const toast = useToast()
+  const showChoiceError = useChoiceErrorToast()
   const timeWindow = card.timeWindows[index]
   const otherWindows = card.timeWindows.filter((other) => other !== timeWindow)
 
@@ -55,11 +54,7 @@ export function TimeWindowSheet({
 
   const save = form.handleSubmit(
     (timeWindows) => saveWindows(timeWindows, t("timeWindows.saved")),
-    ({ weekdays, startMinute }) => {
-      // These fields are at the top of the sheet and may be scrolled away.
-      const errorCode = (weekdays ?? startMinute)?.message
-      if (errorCode) toast.showError(getValidationMessage(errorCode, t))
-    },
+    showChoiceError,
   )
 
   async function removeWindow() {
