@@ -1,4 +1,5 @@
-import { differenceInSeconds, subSeconds } from "date-fns"
+import { differenceInSeconds } from "date-fns/differenceInSeconds"
+import { subSeconds } from "date-fns/subSeconds"
 import type { Queryable } from "../lib/database.ts"
 import { RateLimitError } from "../lib/errors.ts"
 import { consumeRateLimit, type RateLimit } from "../lib/rate-limit.ts"

@@ -1,4 +1,4 @@
-import { subDays } from "date-fns"
+import { subDays } from "date-fns/subDays"
 import { deleteNotificationsBefore } from "../repositories/notifications.repository.ts"
 import type { Job } from "./job.ts"
 import { sendTapsDigests } from "./taps-digest.ts"

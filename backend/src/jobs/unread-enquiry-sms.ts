@@ -1,4 +1,5 @@
-import { subHours, subMinutes } from "date-fns"
+import { subHours } from "date-fns/subHours"
+import { subMinutes } from "date-fns/subMinutes"
 import type { Dependencies } from "../dependencies.ts"
 import { withTransaction } from "../lib/database.ts"
 import {
