@@ -1,5 +1,4 @@
-/** An in-memory expo-file-system, for `jest.mock`. */
-export const disk = {
+const disk = {
   files: new Map(),
   /** The next change after this many more throws, as if the process died. */
   remainingChangeCount: Infinity,
@@ -11,10 +10,10 @@ function applyChange(change) {
   change()
 }
 
-export const Paths = { document: "file:///documents", cache: "file:///cache" }
-export const UploadType = { BINARY_CONTENT: 0, MULTIPART: 1 }
+const Paths = { document: "file:///documents", cache: "file:///cache" }
+const UploadType = { BINARY_CONTENT: 0, MULTIPART: 1 }
 
-export class Directory {
+class Directory {
   constructor(...parts) {
     this.uri = parts.map((part) => part.uri ?? part).join("/")
   }
@@ -22,7 +21,7 @@ export class Directory {
   create() {}
 }
 
-export class File extends Directory {
+class File extends Directory {
   get exists() {
     return disk.files.has(this.uri)
   }
@@ -66,3 +65,6 @@ export class File extends Directory {
     return disk.upload(this.uri, url, options)
   }
 }
+
+/** An in-memory expo-file-system for `jest.mock`, with its state in `disk`. */
+export const mockFileSystem = { Directory, File, Paths, UploadType, disk }

@@ -1,5 +1,5 @@
 import * as SecureStore from "expo-secure-store"
-import * as mockFileSystem from "@/test/expo-file-system"
+import { mockFileSystem } from "@/test/expo-file-system"
 import { createFileStorage } from "./file-storage"
 import { createSecureStorage } from "./secure-storage"
 
