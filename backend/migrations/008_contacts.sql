@@ -11,3 +11,4 @@ CREATE TABLE contacts (
   updated_at timestamptz(3) NOT NULL DEFAULT now()
 );
 CREATE INDEX ON contacts (owner_id, id);
+CREATE INDEX ON contacts (card_photo_key) WHERE card_photo_key IS NOT NULL;

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native"
+import { fireEvent, screen } from "@testing-library/react-native"
 
 import { buildContact, createContactRoutes } from "@/test/contacts"
 import { pressButton } from "@/test/interactions"
@@ -22,7 +22,7 @@ it.each([
     buildContact({ email: "sunil@example.in" }),
   )
 
-  await pressButton(label)
+  fireEvent.press(await screen.findByLabelText(label))
 
   expect(adapters.links.openedUrls).toEqual([expectedUrl])
 })
