@@ -1,6 +1,8 @@
 import { useNavigation } from "@react-navigation/native"
+import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
+import { Button } from "@/components/button"
 import { DestinationIcon } from "@/components/destination-icon"
 import { IconTile } from "@/components/icon-tile"
 import { QueryState } from "@/components/query-state"
@@ -15,6 +17,8 @@ import { Bar } from "./bar-list"
 import { KeyFigures } from "./key-figures"
 import { Panel } from "./panel"
 
+const PAGE_SIZE = 25
+
 type ReleasedCard = Insights["releasedCards"][number]
 
 type CardViewProps = {
@@ -25,6 +29,7 @@ type CardViewProps = {
 export function CardView({ totals, releasedCards }: CardViewProps) {
   const { t } = useTranslation()
   const cardsQuery = useCards()
+  const [rowLimit, setRowLimit] = useState(PAGE_SIZE)
   const maxCount = Math.max(...totals.byCardId.values())
 
   return (
@@ -42,8 +47,9 @@ export function CardView({ totals, releasedCards }: CardViewProps) {
             title={t("insights.tapsByCard")}
             note={t("insights.shareOfTaps")}
           >
-            {rankCards([...cards, ...releasedCards], totals).map(
-              ({ card, tapCount }) => (
+            {rankCards([...cards, ...releasedCards], totals)
+              .slice(0, rowLimit)
+              .map(({ card, tapCount }) => (
                 <CardRow
                   key={card.id}
                   card={card}
@@ -51,7 +57,15 @@ export function CardView({ totals, releasedCards }: CardViewProps) {
                   maxCount={maxCount}
                   total={totals.total}
                 />
-              ),
+              ))}
+            {cards.length + releasedCards.length > rowLimit && (
+              <Button
+                variant="text"
+                size="small"
+                className="-mb-2"
+                label={t("insights.showMoreCards")}
+                onPress={() => setRowLimit(rowLimit + PAGE_SIZE)}
+              />
             )}
           </Panel>
         )}

@@ -1,6 +1,11 @@
 import { toIndiaTime } from "@rules/india-time"
 import { fireEvent, screen, waitFor } from "@testing-library/react-native"
-import { buildCard, buildStandee, createCardRoutes } from "@/test/cards"
+import {
+  buildCard,
+  buildPage,
+  buildStandee,
+  createCardRoutes,
+} from "@/test/cards"
 import { createErrorResponse } from "@/test/fake-api"
 import { buildInsights, buildTapDaily } from "@/test/insights"
 import { renderScreen } from "@/test/render"
@@ -85,6 +90,18 @@ describe("by card", () => {
       "Front door: 5 taps",
       "Table 2: 0 taps",
     ])
+  })
+
+  it("reveals cards beyond the first 25 on request", async () => {
+    const cards = Array.from({ length: 30 }, (_, index) =>
+      buildStandee(index + 1),
+    )
+    await renderInsights({}, { "GET /cards": buildPage(cards) })
+    selectView("By card")
+
+    fireEvent.press(await screen.findByText("Show more cards"))
+
+    expect(screen.getByText("Table 30")).toBeOnTheScreen()
   })
 
   it("keeps the taps of a released card", async () => {
