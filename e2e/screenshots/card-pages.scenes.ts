@@ -1,5 +1,5 @@
 import { prepareCardPages } from "../support/card-pages.ts"
-import { test } from "../support/test.ts"
+import { expect, test } from "../support/test.ts"
 
 test("card pages", async ({ page, backend, signInToApi, capture }) => {
   const { upi, ...urls } = await prepareCardPages(
@@ -17,6 +17,13 @@ test("card pages", async ({ page, backend, signInToApi, capture }) => {
     .first()
     .tap({ position: { x: 40, y: 200 } })
   await capture("page-card-menu-zoomed")
+
+  // A background job renders the PDF's pages.
+  await expect(async () => {
+    await page.goto(urls["menu-pdf"])
+    expect(await page.getByRole("img").count()).toBe(1)
+  }).toPass()
+  await capture("page-card-menu-pdf-rendered")
 
   await page.goto(upi)
   await capture("page-card-upi")

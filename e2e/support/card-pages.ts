@@ -6,8 +6,12 @@ export async function prepareCardPages(backend, api) {
   const findCard = (name) => cards.find((card) => card.name === name)
   const getLink = ({ code }) => `${backend.url}/q/${code}`
 
+  const pdf = createSamplePdf("Weekend specials", [
+    "Puran poli - Rs 60",
+    "Modak - Rs 45",
+  ])
   const form = new FormData()
-  form.set("file", new Blob([createSamplePdf("Menu", ["Chai"])]), "menu.pdf")
+  form.set("file", new Blob([pdf]), "menu.pdf")
   const upload = await fetch(`${backend.url}/media`, {
     method: "POST",
     headers: { Authorization: `Bearer ${api.token}` },

@@ -8,12 +8,14 @@ import {
 import { attachMedia } from "../lib/media-attachment.ts"
 import type { OwnerContext } from "../lib/route.ts"
 import {
+  countMenus,
   deleteMenu,
   insertMenu,
   listMenus,
   lockMenu,
   saveMenu,
 } from "../repositories/menus.repository.ts"
+import { queuePdfRendering } from "../repositories/pdf-pages.repository.ts"
 import { getMediaKind } from "../rules/media.ts"
 import type { IdParams, List } from "../schemas/common.schemas.ts"
 import type {
@@ -22,14 +24,15 @@ import type {
   MenuUpdate,
 } from "../schemas/menus.schemas.ts"
 
+export const MAX_MENU_COUNT = 100
 const FOREIGN_KEY_VIOLATION_SQLSTATE = "23503"
 
 async function attachMenuFiles(
   { database, dependencies, user }: OwnerContext,
   keys: string[],
 ): Promise<void> {
-  const hasPdf = keys.some((key) => getMediaKind(key) === "pdf")
-  if ((hasPdf && keys.length > 1) || new Set(keys).size < keys.length) {
+  const pdfKey = keys.find((key) => getMediaKind(key) === "pdf")
+  if ((pdfKey && keys.length > 1) || new Set(keys).size < keys.length) {
     throw new ValidationError({ mediaKeys: "invalid_menu_files" })
   }
   await attachMedia(database, {
@@ -38,6 +41,7 @@ async function attachMenuFiles(
     field: "mediaKeys",
     now: dependencies.clock.now(),
   })
+  if (pdfKey) await queuePdfRendering(database, pdfKey)
 }
 
 export async function getMenus({
@@ -51,6 +55,13 @@ export async function createMenu(
   context: OwnerContext<{ body: MenuCreation }>,
 ): Promise<Menu> {
   const { database, user, body } = context
+  if ((await countMenus(database, user.id)) >= MAX_MENU_COUNT) {
+    throw new ApiError(
+      409,
+      "too_many_menus",
+      `The owner has ${MAX_MENU_COUNT} menus`,
+    )
+  }
   await attachMenuFiles(context, body.mediaKeys)
   return insertMenu(database, user.id, body)
 }

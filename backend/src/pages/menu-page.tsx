@@ -1,6 +1,9 @@
-import type { MenuFile, VisibleMenu } from "../repositories/menus.repository.ts"
+import type {
+  MenuImage,
+  VisibleMenu,
+} from "../repositories/menus.repository.ts"
 import { TONES } from "../rules/design-tokens.ts"
-import { getMediaKind, getMediaPath } from "../rules/media.ts"
+import { getMediaPath } from "../rules/media.ts"
 import { ButtonLink } from "./kit/button.tsx"
 import { Document } from "./kit/document.tsx"
 import { Icon } from "./kit/icon.tsx"
@@ -54,20 +57,20 @@ for (const figure of document.querySelectorAll("figure")) {
 }
 `
 
-type MenuPhotoProps = { file: MenuFile; index: number; photoCount: number }
+type MenuFigureProps = { image: MenuImage; index: number; imageCount: number }
 
-function MenuPhoto({ file, index, photoCount }: MenuPhotoProps) {
+function MenuFigure({ image, index, imageCount }: MenuFigureProps) {
   const { t } = useTranslation()
-  const label = t("menu.pageNumber", { number: index + 1, total: photoCount })
+  const label = t("menu.pageNumber", { number: index + 1, total: imageCount })
   return (
     <figure>
       <div className="menu-viewport" tabIndex={0}>
         <img
-          src={getMediaPath(file.key, "medium")}
-          data-large-src={getMediaPath(file.key, "large")}
+          src={getMediaPath(image.key, "medium")}
+          data-large-src={getMediaPath(image.key, "large")}
           alt={label}
-          width={file.width ?? undefined}
-          height={file.height ?? undefined}
+          width={image.width}
+          height={image.height}
           loading={index === 0 ? "eager" : "lazy"}
         />
       </div>
@@ -82,17 +85,16 @@ function MenuPhoto({ file, index, photoCount }: MenuPhotoProps) {
   )
 }
 
-function HostedMenu({ name, files }: VisibleMenu) {
+function HostedMenu({ name, pdfKey, images }: VisibleMenu) {
   const { t } = useTranslation()
-  const pdfFile = files.find((file) => getMediaKind(file.key) === "pdf")
-  if (pdfFile) {
+  if (pdfKey && images.length === 0) {
     return (
       <Message
         icon="restaurant"
         title={name}
         description={t("menu.pdfDescription")}
       >
-        <ButtonLink href={getMediaPath(pdfFile.key)} icon="documentTextOutline">
+        <ButtonLink href={getMediaPath(pdfKey)} icon="documentTextOutline">
           {t("menu.openPdf")}
         </ButtonLink>
       </Message>
@@ -110,14 +112,23 @@ function HostedMenu({ name, files }: VisibleMenu) {
           <p className="muted small">{t("menu.zoomHint")}</p>
         </div>
       </header>
-      {files.map((file, index) => (
-        <MenuPhoto
-          key={file.key}
-          file={file}
+      {images.map((image, index) => (
+        <MenuFigure
+          key={image.key}
+          image={image}
           index={index}
-          photoCount={files.length}
+          imageCount={images.length}
         />
       ))}
+      {pdfKey && (
+        <ButtonLink
+          href={getMediaPath(pdfKey)}
+          variant="secondary"
+          icon="documentTextOutline"
+        >
+          {t("menu.openOriginal")}
+        </ButtonLink>
+      )}
     </Document>
   )
 }

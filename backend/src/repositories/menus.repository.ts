@@ -22,6 +22,17 @@ export async function listMenus(
   return rows
 }
 
+export async function countMenus(
+  database: Queryable,
+  ownerId: string,
+): Promise<number> {
+  const result = await database.query<{ count: number }>(
+    "SELECT count(*) FROM menus WHERE owner_id = $1",
+    [ownerId],
+  )
+  return getOnlyRow(result).count
+}
+
 /** Also keeps the menu from being deleted until the transaction ends. */
 export async function lockMenu(
   transaction: Queryable,
@@ -78,13 +89,14 @@ export async function deleteMenu(
   return rowCount === 1
 }
 
-export type MenuFile = {
-  key: string
-  width: number | null
-  height: number | null
-}
+export type MenuImage = { key: string; width: number; height: number }
 
-export type VisibleMenu = { name: string; files: MenuFile[] }
+export type VisibleMenu = {
+  name: string
+  pdfKey: string | null
+  /** The photos, or the PDF's pages once they are rendered. */
+  images: MenuImage[]
+}
 
 /** Finds a menu that an active card shows. */
 export async function findVisibleMenu(
@@ -92,14 +104,16 @@ export async function findVisibleMenu(
   id: string,
 ): Promise<VisibleMenu | undefined> {
   const { rows } = await database.query<VisibleMenu>(
-    `SELECT name, (
-       SELECT json_agg(
+    `SELECT name, pdf_key AS "pdfKey", (
+       SELECT coalesce(json_agg(
          json_build_object('key', key, 'width', width, 'height', height)
-         ORDER BY array_position(media_keys, key)
-       )
-       FROM media WHERE key = ANY (media_keys)
-     ) AS files
-     FROM menus
+         ORDER BY position
+       ), '[]')
+       FROM unnest(CASE WHEN pdf_key IS NULL THEN media_keys ELSE page_keys END)
+         WITH ORDINALITY AS image (key, position)
+       JOIN media USING (key)
+     ) AS images
+     FROM menus LEFT JOIN pdf_pages ON pdf_key = media_keys[1]
      WHERE id = $1 AND EXISTS (
        SELECT FROM card_destinations
        WHERE menu_id = $1 AND card_state = 'active' AND NOT is_suspended

@@ -1,4 +1,5 @@
 import { beforeEach, describe, expect, it } from "vitest"
+import { MAX_MENU_COUNT } from "../controllers/menus.controller.ts"
 import {
   buildTimeWindow,
   createCard,
@@ -73,6 +74,19 @@ describe("POST /menus", () => {
     const response = await postMenu(await listKeys()).expect(400)
 
     expect(response.body.fields).toEqual({ mediaKeys: expectedCode })
+  })
+
+  it("returns 409 too_many_menus at the limit", async () => {
+    const { mediaKeys } = await createMenu(owner)
+    await server.pool.query(
+      `INSERT INTO menus (owner_id, name, media_keys)
+       SELECT owner_id, name, media_keys FROM menus, generate_series(2, $1)`,
+      [MAX_MENU_COUNT],
+    )
+
+    const response = await postMenu(mediaKeys).expect(409)
+
+    expect(response.body.code).toBe("too_many_menus")
   })
 })
 

@@ -32,6 +32,7 @@ export const menuRoutes = [
     body: menuCreationSchema,
     response: menuSchema,
     status: 201,
+    errorStatuses: [409],
     handler: createMenu,
   }),
   defineRoute({

@@ -31,10 +31,11 @@ export async function waitForBlockedQuery(pool) {
 export async function startDatabaseProxy(databaseUrl) {
   const { host, port } = new pg.Client(databaseUrl)
   const sockets = new Set()
-  let isCut = false
+  let state = "open"
 
   const proxy = createServer((socket) => {
-    if (isCut) return socket.destroy()
+    if (state === "cut") return socket.destroy()
+    if (state === "stalled") return socket.on("error", () => {}).resume()
     sockets.add(socket)
     const upstream = host.startsWith("/")
       ? connect(`${host}/.s.PGSQL.${port}`)
@@ -50,11 +51,16 @@ export async function startDatabaseProxy(databaseUrl) {
   return {
     url: url.href,
     cutConnections() {
-      isCut = true
+      state = "cut"
       for (const socket of sockets) socket.resetAndDestroy()
     },
+    /** Connections stay open but carry nothing, as in a network partition. */
+    stallConnections() {
+      state = "stalled"
+      for (const socket of sockets) socket.unpipe().resume()
+    },
     restoreConnections() {
-      isCut = false
+      state = "open"
     },
   }
 }

@@ -41,6 +41,15 @@ it("serves the retry page during an outage and resumes after it", async () => {
   expect((await tapCard(server, card)).status).toBe(302)
 })
 
+it("serves the retry page when the database stops answering", async () => {
+  await tapCard(server, card).expect(302)
+  proxy.stallConnections()
+
+  const response = await tapCard(server, card)
+
+  expect(response).toMatchObject({ status: 503, type: "text/html" })
+})
+
 it("answers 503 to an edit whose connection is cut, and accepts its retry", async () => {
   const releaseLock = await holdLock(
     fixtures.databaseUrl,

@@ -5,7 +5,7 @@ import {
   patchCard,
 } from "../test/cards.factories.ts"
 import { setUpTestServer } from "../test/test-server.ts"
-import { sendUpiChangeAlerts } from "./cards.jobs.ts"
+import { sendUpiChangeAlerts } from "./upi-change-sms.ts"
 
 const NEW_PAYEE = {
   destType: "upi",
