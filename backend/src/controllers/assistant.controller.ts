@@ -1,5 +1,5 @@
 import { composeAnswer } from "../help/compose-answer.ts"
-import { findArticleId } from "../help/find-article.ts"
+import { findArticleId, isGreeting } from "../help/find-article.ts"
 import { HELP_CONTENT } from "../help/help-content.ts"
 import { ValidationError } from "../lib/errors.ts"
 import { consumeRateLimit, type RateLimit } from "../lib/rate-limit.ts"
@@ -31,7 +31,8 @@ export async function askAssistant({
   // Without an article a model could only guess, so it is not asked.
   const articleId = findArticleId(question.text)
   if (!articleId) {
-    return { text: HELP_CONTENT[body.language].answers.noMatch, articleId }
+    const { greeting, noMatch } = HELP_CONTENT[body.language].answers
+    return { text: isGreeting(question.text) ? greeting : noMatch, articleId }
   }
 
   const reference = await composeAnswer(articleId, {

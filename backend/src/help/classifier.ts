@@ -1,7 +1,11 @@
 export type Example<Label> = { features: string[]; label: Label }
 
-const EPOCH_COUNT = 15
+const EPOCH_COUNT = 21
 const LEARNING_RATE = 0.4
+
+// Each step hides one feature in this many (dropout), so that no label depends
+// on a word that a question may lack.
+const DROPOUT_PERIOD = 7
 
 /** Adds `source`, multiplied by `factor`, to `target` in place. */
 function addScaled(target: Float64Array, source: Float64Array, factor: number) {
@@ -35,9 +39,12 @@ export function trainClassifier<Label>(examples: Example<Label>[]) {
 
   for (let epoch = 0; epoch < EPOCH_COUNT; epoch++) {
     const stepSize = LEARNING_RATE * (1 - epoch / EPOCH_COUNT)
-    for (const { features, label } of examples) {
+    for (const [exampleIndex, example] of examples.entries()) {
+      const features = example.features.filter(
+        (_, index) => (epoch + exampleIndex + index) % DROPOUT_PERIOD !== 0,
+      )
       const gradient = getProbabilities(features)
-      const labelIndex = labels.indexOf(label)
+      const labelIndex = labels.indexOf(example.label)
       gradient[labelIndex] = (gradient[labelIndex] ?? 0) - 1
       for (const feature of features) {
         addScaled(getWeights(feature), gradient, -stepSize)

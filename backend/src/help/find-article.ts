@@ -60,7 +60,7 @@ function listFeatures({ concepts, unknownWordCount }: ParsedQuestion) {
   return [...concepts, isMostlyUnknown ? "mostly-unknown" : "mostly-known"]
 }
 
-function trainArticleFinder(contents: HelpContent[]) {
+function trainModel(contents: HelpContent[]) {
   const { parseQuestion } = createKeywordIndex(contents)
   const createExamples = (label: ArticleId | null, questions: string[]) =>
     questions.map((question): Example<ArticleId | null> => ({
@@ -75,21 +75,30 @@ function trainArticleFinder(contents: HelpContent[]) {
       ...createExamples(null, offTopicQuestions),
     ]),
   )
-
-  return (question: string) => {
-    const parsedQuestion = parseQuestion(question)
-    if (isOffTopic(parsedQuestion)) return null
-    return classify(listFeatures(parsedQuestion), MIN_PROBABILITY) ?? null
-  }
+  return { parseQuestion, classify }
 }
 
-let articleFinder: ReturnType<typeof trainArticleFinder> | undefined
+let model: ReturnType<typeof trainModel> | undefined
+
+function getModel() {
+  model ??= trainModel(Object.values(HELP_CONTENT))
+  return model
+}
 
 /**
  * Returns the article that answers `question`, or null when none clearly does.
  * Concepts are shared, so an example in one language serves all eight.
  */
 export function findArticleId(question: string): ArticleId | null {
-  articleFinder ??= trainArticleFinder(Object.values(HELP_CONTENT))
-  return articleFinder(question)
+  const { parseQuestion, classify } = getModel()
+  const parsedQuestion = parseQuestion(question)
+  parsedQuestion.concepts.delete("greeting")
+  if (isOffTopic(parsedQuestion)) return null
+  return classify(listFeatures(parsedQuestion), MIN_PROBABILITY) ?? null
+}
+
+/** True for "hello" or "thank you" with no question attached. */
+export function isGreeting(text: string): boolean {
+  const { concepts, unknownWordCount } = getModel().parseQuestion(text)
+  return concepts.size === 1 && concepts.has("greeting") && !unknownWordCount
 }

@@ -7,14 +7,22 @@ export type ParsedQuestion = {
   unknownWordCount: number
 }
 
-const MIN_MISSPELLED_LENGTH = 5
 const MAX_KEYWORD_LENGTH = 24
 const MAX_PHRASE_WORD_COUNT = 4
+
+function isLatin(word: string): boolean {
+  return /^[a-z\d]/.test(word)
+}
+
+/** Below this length, one changed character often spells another word. */
+function canBeMisspelled(stem: string): boolean {
+  return !stem.includes(" ") && stem.length >= (isLatin(stem) ? 5 : 6)
+}
 
 /** A shorter word starts too many unrelated words to act as a stem. */
 function canBeStem(keyword: string): boolean {
   const lastWord = keyword.slice(keyword.lastIndexOf(" ") + 1)
-  return lastWord.length >= (/^[a-z\d]/.test(lastWord) ? 4 : 3)
+  return lastWord.length >= (isLatin(lastWord) ? 4 : 3)
 }
 
 /** Longest first. */
@@ -55,7 +63,7 @@ export function createKeywordIndex(contents: HelpContent[]) {
   spellingIndex.addAll(
     [...conceptByKeyword]
       .filter(([, concept]) => !["filler", "otherTopic"].includes(concept))
-      .filter(([id]) => id.length >= MIN_MISSPELLED_LENGTH && !id.includes(" "))
+      .filter(([keyword]) => canBeMisspelled(keyword))
       .map(([id]) => ({ id })),
   )
 
@@ -70,12 +78,10 @@ export function createKeywordIndex(contents: HelpContent[]) {
   function findMisspelledKeyword(word: string): string | undefined {
     const transposedKeyword = listTranspositions(word)
       .map(findKeyword)
-      .find((keyword) => keyword && canBeStem(keyword))
+      .find((keyword) => keyword && isLatin(keyword) && canBeStem(keyword))
     if (transposedKeyword) return transposedKeyword
 
-    const stems = listPrefixes(word).filter(
-      (stem) => stem.length >= MIN_MISSPELLED_LENGTH,
-    )
+    const stems = listPrefixes(word).filter(canBeMisspelled)
     return spellingIndex
       .search(stems.join(" "), { fuzzy: 1 })
       .map(({ id }) => String(id))

@@ -42,6 +42,12 @@ describe("POST /assistant with the built-in assistant", () => {
     })
   })
 
+  it("greets the owner back", async () => {
+    const { body } = await askQuestion(owner, "Namaste ji!")
+
+    expect(body.text).toBe(HELP_CONTENT.en.answers.greeting)
+  })
+
   it("answers the last question of a conversation", async () => {
     const messages = [
       { role: "user", text: "How do I pause a card?" },
@@ -67,9 +73,7 @@ describe("POST /assistant with the built-in assistant", () => {
 
     const { body } = await askQuestion(owner, "how many taps today?")
 
-    expect(body.text).toContain(
-      "today: 1,23,456. In the last 7 days: 1,23,460.",
-    )
+    expect(body.text).toContain("today: 1,23,456\nIn the last 7 days: 1,23,460")
   })
 
   it("names the card with the most taps in the last 7 days", async () => {

@@ -30,6 +30,7 @@ export function AssistantScreen({ navigation }: ScreenProps<"Assistant">) {
   const messages = chat?.messages ?? []
   const hasMessages = messages.length > 0
   const isLastUnanswered = messages.at(-1)?.role === "user"
+  const isLastUnmatched = messages.at(-1)?.articleId === null
 
   function sendDraft(question: string) {
     setDraft("")
@@ -48,7 +49,7 @@ export function AssistantScreen({ navigation }: ScreenProps<"Assistant">) {
   }
 
   const headerAction = (
-    <View className="flex-row items-center gap-1">
+    <View className="flex-row items-center gap-1 pr-2">
       {hasMessages && (
         <IconButton
           icon="trash-outline"
@@ -105,7 +106,7 @@ export function AssistantScreen({ navigation }: ScreenProps<"Assistant">) {
           ))}
         {!actions.isAnswering && (
           <Button
-            variant="text"
+            variant={isLastUnmatched ? "secondary" : "text"}
             size="small"
             icon="help-buoy-outline"
             label={t("assistant.raiseRequest")}

@@ -61,7 +61,7 @@ it("starts from the category and subject that it is given", async () => {
 
 it("attaches an uploaded screenshot", async () => {
   const { api } = await renderFilledForm({
-    "POST /media": { key: SCREENSHOT_KEY },
+    "POST /media": Response.json({ key: SCREENSHOT_KEY }, { status: 201 }),
   })
   await addScreenshot()
   await screen.findByRole("button", { name: "Photo 1" })

@@ -73,7 +73,7 @@ export function SupportMessages({ request }: { request: SupportRequest }) {
             size="medium"
             contentFit="contain"
             label={t("support.thread.screenshot")}
-            className="my-1 h-56 w-52 max-w-full rounded-control"
+            className="my-1 h-56 min-w-52 rounded-control"
           />
         )}
       </MessageBubble>
