@@ -18,3 +18,5 @@ CREATE TABLE support_requests (
   updated_at timestamptz(3) NOT NULL DEFAULT now()
 );
 CREATE INDEX ON support_requests (owner_id);
+CREATE INDEX ON support_requests (screenshot_key)
+  WHERE screenshot_key IS NOT NULL;

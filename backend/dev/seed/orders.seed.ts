@@ -1,4 +1,5 @@
-import { addDays, subHours } from "date-fns"
+import { addDays } from "date-fns/addDays"
+import { subHours } from "date-fns/subHours"
 import { upsertMembership } from "../../src/repositories/memberships.repository.ts"
 import {
   insertOrder,

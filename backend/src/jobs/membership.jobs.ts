@@ -1,4 +1,4 @@
-import { addDays } from "date-fns"
+import { addDays } from "date-fns/addDays"
 import type { Dependencies } from "../dependencies.ts"
 import { listMembershipsEndingBetween } from "../repositories/memberships.repository.ts"
 import {
