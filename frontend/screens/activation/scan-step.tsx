@@ -87,7 +87,6 @@ export function ScanStep({
           icon="keypad-outline"
           variant="secondary"
           isBusy={lookup.isPending}
-          isDisabled={isOffline}
           onPress={() => setIsTyping(true)}
         />
         {previousCard && <Button label={t("common.done")} onPress={onDone} />}
@@ -98,7 +97,7 @@ export function ScanStep({
   return (
     <Screen
       title={t("cards.activate")}
-      footer={footer}
+      footer={!isOffline && footer}
       isScrollable={isOffline}
     >
       {isOffline ? (

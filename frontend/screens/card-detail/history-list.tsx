@@ -51,10 +51,13 @@ export function HistoryList({ card }: { card: Card }) {
             title={title}
             subtitle={[value, details.join(" · ")].filter(Boolean).join("\n")}
             leading={<DestinationIcon type={entry.destType} size={36} />}
-            trailing={
-              index === 0 ? (
+            titleAccessory={
+              index === 0 && (
                 <Badge label={t("cardHistory.current")} tone="gray" />
-              ) : (
+              )
+            }
+            trailing={
+              index > 0 && (
                 <Button
                   label={t("cardHistory.restore")}
                   accessibilityLabel={t("cardHistory.restoreLabel", {

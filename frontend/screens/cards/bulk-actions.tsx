@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { Button } from "@/components/button"
 import { ButtonRow } from "@/components/button-row"
+import { Text } from "@/components/text"
 import type { Card } from "@/services/api/cards"
 import { DestinationSheet } from "../destination/destination-sheet"
 import { useCardEdits } from "./use-card-edits"
@@ -18,33 +19,39 @@ export function BulkActions({ cards, onComplete }: BulkActionsProps) {
 
   return (
     <View className="gap-2">
-      <Button
-        label={t("destination.change")}
-        isDisabled={cards.length === 0}
-        onPress={() => setIsSheetOpen(true)}
-      />
+      <Text variant="label" aria-live="polite" className="text-center">
+        {t("cards.selection.count", { count: cards.length })}
+      </Text>
       <ButtonRow>
         <Button
-          label={t("cards.pause")}
-          icon="pause"
-          variant="secondary"
+          label={t("destination.change")}
           size="small"
-          isDisabled={activeCards.length === 0}
-          onPress={async () => {
-            if (await pauseCards(activeCards)) onComplete()
-          }}
+          isDisabled={cards.length === 0}
+          onPress={() => setIsSheetOpen(true)}
         />
-        <Button
-          label={t("cards.resume")}
-          icon="play"
-          variant="secondary"
-          size="small"
-          isDisabled={pausedCards.length === 0}
-          onPress={() => {
-            resumeCards(pausedCards)
-            onComplete()
-          }}
-        />
+        {activeCards.length > 0 && (
+          <Button
+            label={t("cards.pause")}
+            icon="pause"
+            variant="secondary"
+            size="small"
+            onPress={async () => {
+              if (await pauseCards(activeCards)) onComplete()
+            }}
+          />
+        )}
+        {pausedCards.length > 0 && (
+          <Button
+            label={t("cards.resume")}
+            icon="play"
+            variant="secondary"
+            size="small"
+            onPress={() => {
+              resumeCards(pausedCards)
+              onComplete()
+            }}
+          />
+        )}
       </ButtonRow>
       {isSheetOpen && (
         <DestinationSheet

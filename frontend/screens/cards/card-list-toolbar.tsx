@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { Button } from "@/components/button"
+import { CompactButton } from "./compact-button"
 import type { CardSelection } from "./use-card-selection"
 
 type CardListToolbarProps = { visibleIds: string[]; selection: CardSelection }
@@ -16,7 +17,7 @@ export function CardListToolbar({
   if (selectedIds) {
     const isAllSelected = visibleIds.every((id) => selectedIds.includes(id))
     return (
-      <View className="-my-2 flex-row justify-end">
+      <View className="-my-1 flex-row justify-end">
         <Button
           label={
             isAllSelected
@@ -39,19 +40,19 @@ export function CardListToolbar({
   }
 
   return (
-    <View className="-my-2 flex-row flex-wrap justify-between">
+    <View className="-my-1 flex-row items-center justify-between">
       <Button
         label={t("checkCards.title")}
         icon="shield-checkmark-outline"
         variant="text"
         size="small"
+        className="shrink"
         onPress={() => navigation.navigate("CheckCards")}
       />
-      <Button
+      <CompactButton
         label={t("cards.selection.start")}
         icon="checkmark-circle-outline"
         variant="text"
-        size="small"
         onPress={() => setSelectedIds([])}
       />
     </View>

@@ -1,13 +1,13 @@
 import { useFocusEffect, useNavigation } from "@react-navigation/native"
 import { useCallback } from "react"
 import { useTranslation } from "react-i18next"
-import { Button } from "@/components/button"
 import { QueryState } from "@/components/query-state"
 import { Screen } from "@/components/screen"
 import { ListSkeleton } from "@/components/skeleton"
 import { useCards } from "@/services/api/cards"
 import { BulkActions } from "./bulk-actions"
 import { CardList } from "./card-list"
+import { CompactButton } from "./compact-button"
 import { NoCardsState } from "./no-cards-state"
 import { useCardSelection } from "./use-card-selection"
 
@@ -39,17 +39,12 @@ export function CardsScreen() {
 
   return (
     <Screen
-      title={
-        selectedCards
-          ? t("cards.selection.count", { count: selectedCards.length })
-          : t("cards.title")
-      }
+      title={t("cards.title")}
       headerAction={
-        <Button
+        <CompactButton
           label={selectedCards ? t("common.cancel") : t("cards.activate")}
           icon={selectedCards ? "close" : "add"}
           variant="inverse"
-          size="small"
           onPress={selectedCards ? stopSelecting : openActivation}
         />
       }

@@ -3,6 +3,7 @@ import { View } from "react-native"
 import { Badge } from "@/components/badge"
 import { DestinationIcon } from "@/components/destination-icon"
 import { GroupedList } from "@/components/grouped-list"
+import { Icon } from "@/components/icon"
 import { ListRow } from "@/components/list-row"
 import { Notice } from "@/components/notice"
 import { ProgressBar } from "@/components/progress-bar"
@@ -12,6 +13,21 @@ import { sortCardsByName } from "@/lib/card-search"
 import type { Card } from "@/services/api/cards"
 import { CheckResult } from "./check-result"
 import { useCardChecklist } from "./use-card-checklist"
+
+function CheckMark({ isChecked }: { isChecked: boolean }) {
+  const { t } = useTranslation()
+  const label = isChecked ? t("checkCards.checked") : t("checkCards.remaining")
+
+  return (
+    <View accessible role="img" aria-label={label}>
+      <Icon
+        name={isChecked ? "checkmark-circle" : "scan-outline"}
+        size={24}
+        color={isChecked ? "success" : "text-muted"}
+      />
+    </View>
+  )
+}
 
 export function CardChecklist({ cards }: { cards: Card[] }) {
   const { t } = useTranslation()
@@ -66,11 +82,16 @@ export function CardChecklist({ cards }: { cards: Card[] }) {
       <View className="h-[45%] min-h-64">
         <QrScanner hint={t("checkCards.instruction")} onScan={recordScan} />
       </View>
-      {latestCheck && (
-        <View className="px-4 pt-3">
+      <View className="px-4 pt-3">
+        {latestCheck ? (
           <CheckResult check={latestCheck} />
-        </View>
-      )}
+        ) : (
+          <Notice
+            icon="shield-checkmark"
+            message={t("checkCards.introduction")}
+          />
+        )}
+      </View>
       <View className="flex-1">
         <GroupedList
           data={remainingFirst}
@@ -80,15 +101,7 @@ export function CardChecklist({ cards }: { cards: Card[] }) {
             <ListRow
               title={card.name}
               leading={<DestinationIcon type={card.destType} size={36} />}
-              trailing={
-                <View>
-                  {isChecked(card) ? (
-                    <Badge label={t("checkCards.checked")} tone="green" />
-                  ) : (
-                    <Badge label={t("checkCards.remaining")} tone="gray" />
-                  )}
-                </View>
-              }
+              trailing={<CheckMark isChecked={isChecked(card)} />}
             />
           )}
         />
