@@ -1,6 +1,6 @@
 import type { Queryable } from "../lib/database.ts"
 
-export type StoredMembership = { ownerId: string; plan: string; endsAt: string }
+type StoredMembership = { ownerId: string; plan: string; endsAt: string }
 
 const MEMBERSHIP_COLUMNS = `owner_id AS "ownerId", plan, ends_at AS "endsAt"`
 
