@@ -5,7 +5,6 @@ import { View } from "react-native"
 import { ChipGroup } from "@/components/chip-group"
 import { EmptyState } from "@/components/empty-state"
 import { GroupedList } from "@/components/grouped-list"
-import { SearchField } from "@/components/search-field"
 import { useDestinationSummary } from "@/components/use-destination-summary"
 import { getLiveDestination } from "@/lib/card-destinations"
 import {
@@ -19,6 +18,7 @@ import { useCurrentMinute } from "@/lib/use-current-minute"
 import type { Card } from "@/services/api/cards"
 import { CardListToolbar } from "./card-list-toolbar"
 import { CardRow } from "./card-row"
+import { CardSearchField } from "./card-search-field"
 import type { CardSelection } from "./use-card-selection"
 
 type CardListProps = {
@@ -54,6 +54,7 @@ export function CardList({ cards, selection, onRefresh }: CardListProps) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const [searchText, setSearchText] = useState("")
+  const [searchResetCount, setSearchResetCount] = useState(0)
   const [filter, setFilter] = useState<CardFilter>("all")
   const { selectedIds, toggleCard } = selection
   const hasManyCards = cards.length > 1
@@ -70,13 +71,15 @@ export function CardList({ cards, selection, onRefresh }: CardListProps) {
     [navigation],
   )
 
+  function clearSearch() {
+    setSearchText("")
+    setSearchResetCount(searchResetCount + 1)
+    setFilter("all")
+  }
+
   const header = (
     <View className="gap-3">
-      <SearchField
-        value={searchText}
-        onChangeText={setSearchText}
-        placeholder={t("cards.search")}
-      />
+      <CardSearchField key={searchResetCount} onSearch={setSearchText} />
       <ChipGroup
         options={CARD_FILTERS.map((value) => ({
           value,
@@ -117,10 +120,7 @@ export function CardList({ cards, selection, onRefresh }: CardListProps) {
           message={t("cards.noResults.message")}
           action={{
             label: t("cards.noResults.action"),
-            onPress: () => {
-              setSearchText("")
-              setFilter("all")
-            },
+            onPress: clearSearch,
           }}
         />
       }

@@ -21,9 +21,9 @@ function CheckMark({ isChecked }: { isChecked: boolean }) {
   return (
     <View accessible role="img" aria-label={label}>
       <Icon
-        name={isChecked ? "checkmark-circle" : "scan-outline"}
+        name={isChecked ? "checkmark-circle" : "ellipse-outline"}
         size={24}
-        color={isChecked ? "success" : "text-muted"}
+        color={isChecked ? "success" : "input-border"}
       />
     </View>
   )
