@@ -12,7 +12,7 @@ const CARD_CODE_PATTERN = new RegExp(
 const SEPARATOR_PATTERN = /[\s\p{Pd}\p{Cf}._]/gu
 const CARD_PATH_PATTERN = /\/([qn])\/([^/]+)\/?$/i
 
-export type CardLink = { code: string; source: "qr" | "nfc" }
+type CardLink = { code: string; source: "qr" | "nfc" }
 
 function parsePrintedCode(text: string): string | null {
   const code = convertToAsciiDigits(text.normalize("NFKC"))

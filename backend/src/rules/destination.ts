@@ -44,7 +44,7 @@ export type DestinationInput = {
 
 export type DestinationField = "destValue" | "payeeName" | "profileId"
 
-export type DestinationResult =
+type DestinationResult =
   | { ok: true; value: Destination }
   | { ok: false; error: string; field: DestinationField }
 

@@ -1,14 +1,14 @@
 import validator from "validator"
 import type { RuleResult } from "./rule-result.ts"
 
-export const URL_MAX_LENGTH = 2048
+const URL_MAX_LENGTH = 2048
 
 // The lookahead keeps "example.in:8443" from being read as a scheme.
 const SCHEME_PATTERN = /^[a-z][a-z\d+.-]*:(?!\d+(?:[/?#]|$))/i
 // Includes the direction marks that chat apps put around a copied link.
 const PADDING_CHARACTER_PATTERN = /[\s\p{Cf}]/u
 
-export type HttpsUrlError =
+type HttpsUrlError =
   | "required"
   | "invalid_url"
   | "url_not_https"
