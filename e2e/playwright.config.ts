@@ -1,3 +1,4 @@
+import { join } from "node:path"
 import { defineConfig } from "@playwright/test"
 import which from "which"
 import type { AppOptions } from "./support/test.ts"
@@ -18,6 +19,10 @@ export default defineConfig<AppOptions>({
   use: {
     launchOptions: {
       executablePath: process.env.CHROMIUM_PATH ?? which.sync("chromium"),
+      env: {
+        ...process.env,
+        FONTCONFIG_FILE: join(import.meta.dirname, "support/fonts.conf"),
+      },
       // No page under test may depend on another host.
       args: ["--host-resolver-rules=MAP localhost 127.0.0.1, MAP * ~NOTFOUND"],
     },

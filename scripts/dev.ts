@@ -6,7 +6,7 @@ function exitWithMessage(message: string): never {
   process.exit(1)
 }
 
-if (!existsSync(new URL("../backend/node_modules/pg", import.meta.url))) {
+if (!existsSync(new URL("../backend/node_modules", import.meta.url))) {
   exitWithMessage(
     "The server's packages are missing. Run: npm ci --prefix backend",
   )

@@ -1,19 +1,11 @@
 import { spawn } from "node:child_process"
 import { once } from "node:events"
-import { createServer } from "node:net"
 import { fileURLToPath } from "node:url"
+import { findFreePort } from "../../backend/dev/server-process.ts"
 
 export const BACKEND_DIRECTORY = fileURLToPath(
   new URL("../../backend", import.meta.url),
 )
-
-async function findFreePort() {
-  const server = createServer().listen(0, "127.0.0.1")
-  await once(server, "listening")
-  const { port } = server.address()
-  await once(server.close(), "close")
-  return port
-}
 
 /** Starts the backend's dev entry, which creates and seeds a missing database. */
 export async function startBackend(databaseUrl, mediaDirectory) {
