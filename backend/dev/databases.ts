@@ -13,7 +13,7 @@ function quoteDatabaseName(databaseUrl: string): string {
 }
 
 /** The URL of the database `name` on the server of DATABASE_URL. */
-export function getDatabaseUrl(name: string): string {
+function getDatabaseUrl(name: string): string {
   const url = new URL(addDefaultDatabaseUser(DEV_DATABASE_URL))
   url.pathname = name
   return url.href

@@ -1,5 +1,4 @@
 import type { z } from "zod"
-import type { RuleResult } from "../rules/rule-result.ts"
 import { ValidationError } from "./errors.ts"
 
 // Replaces zod's English messages with codes. A code that a schema sets itself
@@ -27,13 +26,4 @@ export function parseInput<Output>(
       ]),
     ),
   )
-}
-
-/** Returns a rule's value, or throws ValidationError for `field`. */
-export function unwrapRuleResult<Value>(
-  field: string,
-  result: RuleResult<Value>,
-): Value {
-  if (!result.ok) throw new ValidationError({ [field]: result.error })
-  return result.value
 }

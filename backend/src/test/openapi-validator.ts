@@ -5,7 +5,7 @@ import { createOpenApiDocument } from "../lib/openapi.ts"
 import { apiRoutes } from "../routes/index.ts"
 
 // `npm run check` proves that the committed openapi.json equals this document.
-export const openApiDocument = createOpenApiDocument(apiRoutes)
+const openApiDocument = createOpenApiDocument(apiRoutes)
 
 const ajv = addFormats(new Ajv2020({ strict: false }))
 ajv.addSchema(openApiDocument, "openapi")
