@@ -19,8 +19,11 @@ export function BareTextInput({
       placeholderTextColor={colors["text-muted"]}
       cursorColor={colors.accent}
       selectionColor={colors.primary}
-      className={`min-w-0 flex-1 px-0 py-3 text-[16px] text-text ${className}`}
-      style={[{ outlineWidth: 0, outlineStyle: "solid" }, style]}
+      className={`min-w-0 flex-1 px-0 py-3 text-[16px] ${className}`}
+      style={[
+        { color: colors.text, outlineWidth: 0, outlineStyle: "solid" },
+        style,
+      ]}
       {...props}
     />
   )
