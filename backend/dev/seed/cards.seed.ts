@@ -2,7 +2,7 @@ import { subDays } from "date-fns/subDays"
 import {
   validateDestination,
   validateTimeWindows,
-} from "../../src/controllers/card-routing.ts"
+} from "../../src/services/card-routing.ts"
 import { getOnlyRow } from "../../src/lib/database.ts"
 import { storeMedia } from "../../src/lib/media-files.ts"
 import { insertHistoryEntry } from "../../src/repositories/card-history.repository.ts"

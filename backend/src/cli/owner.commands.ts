@@ -1,5 +1,5 @@
 import type { Command } from "commander"
-import { closeAccount } from "../lib/account-deletion.ts"
+import { closeAccount } from "../services/account-deletion.ts"
 import { withTransaction } from "../lib/database.ts"
 import { listCards } from "../repositories/cards.repository.ts"
 import {

@@ -1,5 +1,5 @@
 import type { AppConfig } from "../dependencies.ts"
-import { closeAccount } from "../lib/account-deletion.ts"
+import { closeAccount } from "../services/account-deletion.ts"
 import { withTransaction } from "../lib/database.ts"
 import type { OwnerContext } from "../lib/route.ts"
 import {

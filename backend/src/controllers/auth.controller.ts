@@ -1,7 +1,10 @@
 import type { Dependencies } from "../dependencies.ts"
 import { ApiError, ValidationError } from "../lib/errors.ts"
 import type { OwnerContext, PublicContext } from "../lib/route.ts"
-import { getSessionExpiry, signSessionToken } from "../lib/session-token.ts"
+import {
+  getSessionExpiry,
+  signSessionToken,
+} from "../services/session-token.ts"
 import {
   deleteOwnerSessions,
   deleteSession,

@@ -21,7 +21,10 @@ import type {
   UnassignedCard,
 } from "../schemas/cards.schemas.ts"
 import type { IdParams } from "../schemas/common.schemas.ts"
-import { validateDestination, validateTimeWindows } from "./card-routing.ts"
+import {
+  validateDestination,
+  validateTimeWindows,
+} from "../services/card-routing.ts"
 import { loadCard } from "./cards.controller.ts"
 
 export const FAILED_LOOKUP_LIMIT: RateLimit = {

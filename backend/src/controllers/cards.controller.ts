@@ -28,7 +28,7 @@ import {
   validateDestination,
   validateTimeWindows,
   type RoutingContext,
-} from "./card-routing.ts"
+} from "../services/card-routing.ts"
 
 const HISTORY_PAGE_SIZE = 50
 

@@ -4,8 +4,8 @@ import { cardStatusPage } from "../pages/card-status-page.tsx"
 import { sendPage } from "../pages/kit/send-page.ts"
 import { upiPage } from "../pages/upi-page.tsx"
 import type { Tap, TappedCard } from "../repositories/taps.repository.ts"
-import { createTapRecorder } from "./tap-recorder.ts"
-import { parseTapRequest } from "./tap-request.ts"
+import { createTapRecorder } from "../services/tap-recorder.ts"
+import { parseTapRequest } from "../services/tap-request.ts"
 
 // response.redirect would negotiate and render a body that no browser shows.
 // `location` is already percent-encoded.

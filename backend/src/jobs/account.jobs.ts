@@ -1,4 +1,4 @@
-import { purgeClosedAccounts } from "../lib/account-deletion.ts"
+import { purgeClosedAccounts } from "../services/account-deletion.ts"
 import { deleteExpiredRows } from "../repositories/maintenance.repository.ts"
 import type { Job } from "./job.ts"
 

@@ -2,7 +2,7 @@ import type { Request } from "express"
 import type { Dependencies } from "../dependencies.ts"
 import { ApiError } from "../lib/errors.ts"
 import type { Authentication } from "../lib/route.ts"
-import { verifySessionToken } from "../lib/session-token.ts"
+import { verifySessionToken } from "../services/session-token.ts"
 import { findSessionUser } from "../repositories/sessions.repository.ts"
 
 export async function authenticateRequest(

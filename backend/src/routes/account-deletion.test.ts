@@ -1,5 +1,5 @@
 import { beforeEach, describe, expect, it } from "vitest"
-import { purgeClosedAccounts } from "../lib/account-deletion.ts"
+import { purgeClosedAccounts } from "../services/account-deletion.ts"
 import { createPopulatedOwner } from "../test/account.factories.ts"
 import { listTableNames } from "../test/test-database.ts"
 import { setUpTestServer } from "../test/test-server.ts"
@@ -21,14 +21,12 @@ async function listNonEmptyTables() {
 }
 
 async function signInAgain() {
-  const { body } = await server.api
-    .post("/auth/session")
-    .send({
-      providerId: "dev",
-      code: owner.subject,
-      codeVerifier: "verifier",
-      nonce: "nonce",
-    })
+  const { body } = await server.api.post("/auth/session").send({
+    providerId: "dev",
+    code: owner.subject,
+    codeVerifier: "verifier",
+    nonce: "nonce",
+  })
   return server.createClient(body.token)
 }
 

@@ -12,7 +12,10 @@ import { createApp } from "../app.ts"
 import { createAssistant } from "../gateways/assistant.ts"
 import { createTapPool } from "../lib/database.ts"
 import { createLogger } from "../lib/logger.ts"
-import { getSessionExpiry, signSessionToken } from "../lib/session-token.ts"
+import {
+  getSessionExpiry,
+  signSessionToken,
+} from "../services/session-token.ts"
 import { insertSession } from "../repositories/sessions.repository.ts"
 import {
   setVerifiedPhone,

@@ -1,5 +1,5 @@
 import { expect, it } from "vitest"
-import { MAX_QUEUED_TAP_COUNT } from "../../controllers/tap-recorder.ts"
+import { MAX_QUEUED_TAP_COUNT } from "../../services/tap-recorder.ts"
 import { createCard, listTapEvents, tapCard } from "../cards.factories.ts"
 import { setUpTestServer } from "../test-server.ts"
 

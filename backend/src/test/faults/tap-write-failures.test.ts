@@ -1,5 +1,5 @@
 import { beforeEach, describe, expect, it, onTestFinished } from "vitest"
-import { createTapRecorder } from "../../controllers/tap-recorder.ts"
+import { createTapRecorder } from "../../services/tap-recorder.ts"
 import { recordTaps } from "../../repositories/taps.repository.ts"
 import { createCard, listTapEvents, tapCard } from "../cards.factories.ts"
 import { setUpTestServer } from "../test-server.ts"

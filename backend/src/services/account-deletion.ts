@@ -9,7 +9,7 @@ import {
   setDeletionRequestedAt,
 } from "../repositories/users.repository.ts"
 import { DELETION_DELAY_DAYS } from "../rules/account-limits.ts"
-import { withTransaction, type Queryable } from "./database.ts"
+import { withTransaction, type Queryable } from "../lib/database.ts"
 
 /** Setting the date also takes the owner's profiles offline. */
 export async function closeAccount(
