@@ -4,7 +4,7 @@ import {
   validateTimeWindows,
 } from "../../src/services/card-routing.ts"
 import { getOnlyRow } from "../../src/lib/database.ts"
-import { storeMedia } from "../../src/lib/media-files.ts"
+import { storeMedia } from "../../src/services/media-files.ts"
 import { insertHistoryEntry } from "../../src/repositories/card-history.repository.ts"
 import {
   generateCardCode,

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto"
 
-import { storeMedia } from "../../src/lib/media-files.ts"
+import { storeMedia } from "../../src/services/media-files.ts"
 import { reserveSlug } from "../../src/repositories/profile-slugs.repository.ts"
 import { insertProfile } from "../../src/repositories/profiles.repository.ts"
 import { drawCafePictures } from "./cafe-pictures.ts"

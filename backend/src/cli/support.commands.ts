@@ -1,6 +1,6 @@
 import { Option, type Command } from "commander"
 import { withTransaction, type Queryable } from "../lib/database.ts"
-import { getMediaFileId } from "../lib/media-files.ts"
+import { getMediaFileId } from "../services/media-files.ts"
 import { createNotifications } from "../repositories/notifications.repository.ts"
 import {
   appendSupportReply,

@@ -1,5 +1,5 @@
 import { ApiError, NotFoundError, StaleWriteError } from "../lib/errors.ts"
-import { attachMedia } from "../lib/media-attachment.ts"
+import { attachMedia } from "../services/media-attachment.ts"
 import type { OwnerContext } from "../lib/route.ts"
 import {
   countContacts,

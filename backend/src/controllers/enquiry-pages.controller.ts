@@ -21,7 +21,7 @@ import {
   enquiryFormInputSchema,
   enquiryFormSchema,
 } from "../schemas/enquiry-form.schemas.ts"
-import { submitEnquiry } from "./enquiry-submission.ts"
+import { submitEnquiry } from "../services/enquiry-submission.ts"
 
 const ACCESS_TOKEN_PATTERN = /^[\w-]+$/
 

@@ -1,7 +1,7 @@
 import { pipeline } from "node:stream"
 
 import { ApiError, NotFoundError } from "../lib/errors.ts"
-import { getMediaFileId, storeMedia } from "../lib/media-files.ts"
+import { getMediaFileId, storeMedia } from "../services/media-files.ts"
 import { consumeRateLimit, type RateLimit } from "../lib/rate-limit.ts"
 import type {
   Authentication,

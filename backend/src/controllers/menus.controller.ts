@@ -5,7 +5,7 @@ import {
   StaleWriteError,
   ValidationError,
 } from "../lib/errors.ts"
-import { attachMedia } from "../lib/media-attachment.ts"
+import { attachMedia } from "../services/media-attachment.ts"
 import type { OwnerContext } from "../lib/route.ts"
 import {
   countMenus,

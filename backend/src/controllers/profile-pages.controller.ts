@@ -3,7 +3,7 @@ import type { Response } from "express"
 
 import type { Dependencies } from "../dependencies.ts"
 import type { MediaStore } from "../gateways/media-store.ts"
-import { getMediaFileId } from "../lib/media-files.ts"
+import { getMediaFileId } from "../services/media-files.ts"
 import { serializeVCard } from "../lib/vcard.ts"
 import { sendPage } from "../pages/kit/send-page.ts"
 import { profilePage } from "../pages/profile-page.tsx"

@@ -3,9 +3,9 @@ import { randomUUID } from "node:crypto"
 import type { AppConfig } from "../dependencies.ts"
 import type { Queryable } from "../lib/database.ts"
 import { ApiError, NotFoundError, StaleWriteError } from "../lib/errors.ts"
-import { attachMedia } from "../lib/media-attachment.ts"
+import { attachMedia } from "../services/media-attachment.ts"
 import type { OwnerContext } from "../lib/route.ts"
-import { listSlugCandidates } from "../lib/slug-suggestion.ts"
+import { listSlugCandidates } from "../services/slug-suggestion.ts"
 import {
   countReservedSlugs,
   findTakenSlugs,

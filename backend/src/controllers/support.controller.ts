@@ -1,5 +1,5 @@
 import { NotFoundError } from "../lib/errors.ts"
-import { attachMedia } from "../lib/media-attachment.ts"
+import { attachMedia } from "../services/media-attachment.ts"
 import { consumeRateLimit, type RateLimit } from "../lib/rate-limit.ts"
 import type { OwnerContext } from "../lib/route.ts"
 import {

@@ -1,4 +1,4 @@
-import { removeUnusedMedia } from "../lib/media-files.ts"
+import { removeUnusedMedia } from "../services/media-files.ts"
 import type { Job } from "./job.ts"
 
 export const mediaJobs: Job[] = [

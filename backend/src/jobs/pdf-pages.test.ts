@@ -1,6 +1,6 @@
 import sharp from "sharp"
 import { beforeEach, describe, expect, it } from "vitest"
-import { removeUnusedMedia } from "../lib/media-files.ts"
+import { removeUnusedMedia } from "../services/media-files.ts"
 import { createCard } from "../test/cards.factories.ts"
 import { postFile, uploadPdf } from "../test/media.factories.ts"
 import { createMenu } from "../test/menus.factories.ts"

@@ -1,7 +1,7 @@
 import { buffer } from "node:stream/consumers"
 import type { Dependencies } from "../dependencies.ts"
 import { withTransaction } from "../lib/database.ts"
-import { getMediaFileId, storeMedia } from "../lib/media-files.ts"
+import { getMediaFileId, storeMedia } from "../services/media-files.ts"
 import { renderPdfPages } from "../services/pdf-rendering.ts"
 import {
   claimPendingPdf,

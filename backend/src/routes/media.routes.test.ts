@@ -1,7 +1,7 @@
 import sharp from "sharp"
 import { describe, expect, it } from "vitest"
 
-import { removeUnusedMedia } from "../lib/media-files.ts"
+import { removeUnusedMedia } from "../services/media-files.ts"
 import { MAX_FILE_BYTES } from "../rules/media.ts"
 import {
   buildImage,

@@ -1,7 +1,7 @@
 import sharp, { type ResizeOptions } from "sharp"
 
 import type { ImageSize } from "../rules/media.ts"
-import { ApiError } from "./errors.ts"
+import { ApiError } from "../lib/errors.ts"
 
 const MAX_PIXEL_COUNT = 40_000_000
 // A progressive JPEG or interlaced PNG is decoded whole, at up to 8 bytes a

@@ -8,8 +8,8 @@ import {
   insertMedia,
 } from "../repositories/media.repository.ts"
 import { getMediaKind, IMAGE_SIZES, type ImageSize } from "../rules/media.ts"
-import { withTransaction, type Queryable } from "./database.ts"
-import { ApiError } from "./errors.ts"
+import { withTransaction, type Queryable } from "../lib/database.ts"
+import { ApiError } from "../lib/errors.ts"
 import { processImage } from "./image-processing.ts"
 
 const IMAGE_TYPES = ["image/jpeg", "image/png", "image/webp"]

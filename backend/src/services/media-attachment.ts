@@ -1,7 +1,7 @@
 import { markMediaUsed } from "../repositories/media.repository.ts"
 import { getMediaKind, type MediaKind } from "../rules/media.ts"
-import type { Queryable } from "./database.ts"
-import { ValidationError } from "./errors.ts"
+import type { Queryable } from "../lib/database.ts"
+import { ValidationError } from "../lib/errors.ts"
 
 type MediaAttachment = {
   ownerId: string
