@@ -85,6 +85,11 @@ export default defineConfig([
   restrictImports(["backend/src/**"]),
   restrictImports(["backend/src/routes/**"], ["repositories", "gateways"]),
   restrictImports(["backend/src/controllers/**"], ["routes"]),
+  restrictImports(["backend/src/services/**"], ["routes", "controllers"]),
+  restrictImports(
+    ["backend/src/lib/**"],
+    ["controllers", "services", "repositories"],
+  ),
   restrictImports(
     ["backend/src/{repositories,gateways,schemas}/**"],
     ["routes", "controllers"],

@@ -39,6 +39,7 @@ export default defineConfig<AppOptions>({
   },
   projects: [
     { name: "e2e", testMatch: "*.spec.ts" },
+    { name: "benchmark", testMatch: "benchmarks/*.benchmark.ts" },
     { name: "light", testMatch: SCENE_FILES },
     { name: "dark", testMatch: SCENE_FILES, use: { colorScheme: "dark" } },
     {
