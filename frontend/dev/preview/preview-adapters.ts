@@ -1,4 +1,5 @@
 import { Platform } from "react-native"
+import { createHttpTransport } from "@/services/api/api-fetch"
 import { getApiUrl } from "@/services/device/api-url"
 import { createFeedPushGateway } from "@/services/push/feed-push-gateway"
 import { createFakeAdapters, type FakeAdapters } from "../fakes/fake-adapters"
@@ -29,9 +30,6 @@ export function createPreviewAdapters() {
   globalThis.tapsetuFakes = adapters
 
   // The feed needs no hardware, so the preview uses the production gateway.
-  const http = {
-    baseUrl: adapters.apiUrl,
-    fetch: (request: Request) => fetch(request),
-  }
+  const http = createHttpTransport(adapters.apiUrl)
   return { ...adapters, push: createFeedPushGateway(adapters, http) }
 }

@@ -15,6 +15,10 @@ export type ApiFetchOptions = HttpTransport & {
   onReachabilityChange?: (isServerReachable: boolean) => void
 }
 
+export function createHttpTransport(baseUrl: string): HttpTransport {
+  return { baseUrl, fetch: (request, init) => fetch(request, init) }
+}
+
 // The body is read here so that the timeout also covers a stalled download.
 async function fetchTextWithTimeout(
   fetch: HttpTransport["fetch"],
@@ -24,7 +28,11 @@ async function fetchTextWithTimeout(
   const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS)
   try {
     const response = await fetch(request, { signal: controller.signal })
-    return { response, bodyText: await response.text() }
+    const bodyText = await response.text()
+    // Throws for a captive portal's page, and for the partial body that
+    // expo/fetch resolves on Android when the connection drops.
+    if (response.status !== 204) JSON.parse(bodyText)
+    return { response, bodyText }
   } catch (cause) {
     const code = controller.signal.aborted ? "timeout" : "unreachable"
     throw new NetworkError(code, { cause })

@@ -1,6 +1,6 @@
 import { createErrorResponse, createFakeApi } from "@/test/fake-api"
 
-import { REQUEST_TIMEOUT_MS } from "./api-fetch"
+import { createHttpTransport, REQUEST_TIMEOUT_MS } from "./api-fetch"
 import { createApiClient } from "./client"
 
 function createTestClient(response, options = {}) {
@@ -15,6 +15,7 @@ function createTestClient(response, options = {}) {
 
 afterEach(() => {
   jest.useRealTimers()
+  jest.restoreAllMocks()
 })
 
 it("sends the bearer token", async () => {
@@ -51,6 +52,30 @@ it("fails without a request while offline", async () => {
 
   await expect(client.GET("/me")).rejects.toMatchObject({ code: "offline" })
   expect(api.getRequests("GET /me")).toEqual([])
+})
+
+it("aborts the platform's fetch when no response arrives", async () => {
+  jest.useFakeTimers()
+  const fetchSpy = jest
+    .spyOn(globalThis, "fetch")
+    .mockReturnValue(new Promise(() => {}))
+  const transport = createHttpTransport("https://api.tapsetu.test")
+  const { client } = createTestClient({}, transport)
+
+  void client.GET("/me")
+  await jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS)
+
+  expect(fetchSpy.mock.lastCall[1].signal.aborted).toBe(true)
+})
+
+it.each([
+  ["a captive portal's page", "<html>"],
+  ["a truncated body", '{"id":"us'],
+  ["an empty body", ""],
+])("treats status 200 with %s as unreachable", async (_description, body) => {
+  const { client } = createTestClient(new Response(body))
+
+  await expect(client.GET("/me")).rejects.toMatchObject({ code: "unreachable" })
 })
 
 it("times out when the response body stalls", async () => {

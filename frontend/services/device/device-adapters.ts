@@ -1,6 +1,7 @@
 import { setStringAsync } from "expo-clipboard"
 import { randomUUID } from "expo-crypto"
 import { getLocales } from "expo-localization"
+import { createHttpTransport } from "@/services/api/api-fetch"
 import { createFeedPushGateway } from "@/services/push/feed-push-gateway"
 import type { Adapters } from "./adapters"
 import { getApiUrl } from "./api-url"
@@ -62,6 +63,6 @@ export function createDeviceAdapters(): Adapters {
     timePicker: createTimePickerAdapter(),
     viewCapture: createViewCaptureAdapter(),
   }
-  const http = { baseUrl: adapters.apiUrl, fetch }
+  const http = createHttpTransport(adapters.apiUrl)
   return { ...adapters, push: createFeedPushGateway(adapters, http) }
 }
