@@ -1,9 +1,13 @@
+import { toIndiaTime } from "@rules/india-time"
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native"
 import { Linking } from "react-native"
 import { createFakeAdapters } from "@/dev/fakes/fake-adapters"
-import { createCardRoutes } from "@/test/cards"
+import { buildCard, createCardRoutes } from "@/test/cards"
+import { buildInsights, buildTapDaily } from "@/test/insights"
 import { renderApp } from "@/test/render-app"
 import { buildUser } from "@/test/session"
+
+const CACHE_FILE_KEY = "account-user-1-query-cache"
 
 const routes = createCardRoutes([])
 
@@ -11,6 +15,29 @@ it("opens Home for a signed-in owner", async () => {
   await renderApp({ routes })
 
   expect(await screen.findByText("Namaste, Asha")).toBeOnTheScreen()
+})
+
+it("shows cached taps on Home before any request returns", async () => {
+  const today = toIndiaTime(new Date()).date
+  const { api, adapters, unmount } = await renderApp({
+    routes: {
+      ...createCardRoutes([buildCard()]),
+      "GET /insights": buildInsights({
+        items: [buildTapDaily("card-1", today, { 9: 148 })],
+      }),
+    },
+  })
+  await waitFor(() =>
+    expect(adapters.fileStorage.items.get(CACHE_FILE_KEY)).toContain(":148"),
+  )
+  unmount()
+  api.http.fetch = () => new Promise(() => {})
+
+  await renderApp({ api, adapters })
+
+  expect(
+    await screen.findByRole("button", { name: /Taps today/ }),
+  ).toHaveTextContent(/148/)
 })
 
 it("shows no tabs when signed out", async () => {

@@ -28,15 +28,19 @@ export function DataProvider({ http, children }: DataProviderProps) {
   }, [sessionStore])
 
   useEffect(
-    () => (scope ? startAutomaticSync(scope, adapters) : undefined),
-    [scope, adapters],
+    () => (scope ? startAutomaticSync(scope, adapters, http) : undefined),
+    [scope, adapters, http],
   )
 
-  // The image cache holds the account's private photos.
+  // The caches hold the account's private photos and exports.
   useEffect(() => {
-    if (endReason)
-      void Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()])
-  }, [endReason])
+    if (!endReason) return
+    void Promise.allSettled([
+      Image.clearDiskCache(),
+      Image.clearMemoryCache(),
+      adapters.fileTransfer.removeCachedFiles(),
+    ])
+  }, [adapters, endReason])
 
   const value = useMemo(
     () => scope && { scope, sessionStore },

@@ -3,6 +3,8 @@ const disk = {
   /** The next change after this many more throws, as if the process died. */
   remainingChangeCount: Infinity,
   upload: jest.fn(),
+  /** Resolves to the content that a download saves. */
+  download: jest.fn(),
 }
 
 function applyChange(change) {
@@ -18,10 +20,32 @@ class Directory {
     this.uri = parts.map((part) => part.uri ?? part).join("/")
   }
 
+  get exists() {
+    return this.listFileUris().length > 0
+  }
+
+  listFileUris() {
+    return [...disk.files.keys()].filter((uri) =>
+      uri.startsWith(`${this.uri}/`),
+    )
+  }
+
   create() {}
+
+  delete() {
+    this.listFileUris().forEach((uri) => disk.files.delete(uri))
+  }
 }
 
 class File extends Directory {
+  static async downloadFileAsync(url, destination, options) {
+    if (destination.exists && !options.idempotent) {
+      throw new Error("Destination exists")
+    }
+    destination.write(await disk.download(url, options))
+    return destination
+  }
+
   get exists() {
     return disk.files.has(this.uri)
   }

@@ -38,7 +38,7 @@ export async function launchDevice(api: FakeApi, resource = "cards") {
     sessionStore = createSessionStore({ adapters, http: api.http })
     sessionStore.subscribe(({ scope }) => {
       stopSync()
-      stopSync = startAutomaticSync(scope, adapters)
+      stopSync = startAutomaticSync(scope, adapters, api.http)
     })
     await sessionStore.getState().restoreSession()
   }

@@ -1,7 +1,6 @@
 import type {
   DocumentPickerAdapter,
   DownloadRequest,
-  DownloadResult,
   FileTransferAdapter,
   LocalFile,
   LocalPhoto,
@@ -97,14 +96,20 @@ export class FakeFileTransfer implements FileTransferAdapter {
     return { status: response.status, body: await response.text() }
   }
 
-  download = async (request: DownloadRequest): Promise<DownloadResult> => {
+  download = async (request: DownloadRequest) => {
     const { url, headers, fileName, signal } = request
     this.downloads.push(request)
     if (this.error) throw this.error
 
     const response = await this.fetch(new Request(url, { headers, signal }))
-    if (!response.ok) return { ok: false, status: response.status }
-    return { ok: true, uri: await this.saveDownload(response, fileName) }
+    if (!response.ok) {
+      throw new Error(`GET ${url} returned status ${response.status}`)
+    }
+    return this.saveDownload(response, fileName)
+  }
+
+  removeCachedFiles = async () => {
+    this.downloads.length = 0
   }
 }
 

@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactNode } from "react"
-import { View } from "react-native"
+import { Platform, View, type ViewStyle } from "react-native"
 import { useStore } from "zustand"
 import { OverlayHost } from "@/components/overlay-host"
 import { useAppStatus } from "@/components/use-app-status"
@@ -7,13 +7,20 @@ import { Wordmark } from "@/components/wordmark"
 import { useAdapters } from "@/providers/adapters-provider"
 import { useSessionUser } from "@/services/api/account"
 import { useAccountStorage } from "@/services/api/data-context"
+import { loadAppLockSetting } from "@/services/session/app-lock-setting"
 import {
   AppLockContext,
   createAppLockStore,
   type AppLockStore,
 } from "@/store/app-lock-store"
-import { loadAppLockSetting } from "./app-lock-setting"
 import { LockScreen } from "./lock-screen"
+
+// On iOS, `display: "none"` unmounts the native views, and react-native-screens
+// then reports the open screen as dismissed. A transparent view takes no touch.
+const HIDDEN_STYLE = Platform.select<ViewStyle>({
+  ios: { opacity: 0 },
+  default: { display: "none" },
+})
 
 /** Keeps `children` mounted while locked, so that forms survive, but hidden. */
 export function AppLockGate({ children }: { children: ReactNode }) {
@@ -41,14 +48,16 @@ export function AppLockGate({ children }: { children: ReactNode }) {
       <View
         collapsable={false}
         aria-hidden={isLocked}
-        style={{ flex: 1, display: isLocked ? "none" : "flex" }}
+        style={[{ flex: 1 }, isLocked && HIDDEN_STYLE]}
       >
         {children}
       </View>
       {isLocked ? (
-        <OverlayHost>
-          <LockScreen />
-        </OverlayHost>
+        <View className="absolute inset-0">
+          <OverlayHost>
+            <LockScreen />
+          </OverlayHost>
+        </View>
       ) : null}
       {/* The first frames after a return are drawn before the lock is decided. */}
       {isEnabled && isInBackground && !isLocked ? (

@@ -6,8 +6,8 @@ import { useForegroundValue } from "@/components/use-foreground-value"
 import { useAdapters } from "@/providers/adapters-provider"
 import { useUpdatePreferences } from "@/services/api/account"
 import { useAccountStorage } from "@/services/api/data-context"
+import { saveAppLockSetting } from "@/services/session/app-lock-setting"
 import { useAppLock } from "@/store/app-lock-store"
-import { saveAppLockSetting } from "./app-lock-setting"
 
 export function AppLockRow() {
   const { t } = useTranslation()
@@ -34,7 +34,8 @@ export function AppLockRow() {
     }
     setEnabled(shouldEnable)
     toast.showSuccess(t(`appLock.setting.${change}d`))
-    // The account's copy only seeds the next sign-in, so it may fail offline.
+    // The account's copy only seeds a sign-in on another phone, so
+    // it may fail offline.
     updatePreferences.mutate({ appLock: shouldEnable })
   }
 

@@ -24,6 +24,11 @@ function renderLock(element, { appLock = true, biometrics = {} } = {}) {
   })
 }
 
+async function signOutFromLockScreen() {
+  await pressButton("Sign out")
+  await pressButton("Sign out")
+}
+
 describe("AppLockGate", () => {
   const accountData = <Text>148 taps</Text>
   const cancellingOwner = { biometrics: { result: "cancelled" } }
@@ -113,8 +118,7 @@ describe("AppLockGate", () => {
   it("signs out from the lock screen", async () => {
     const { adapters } = await renderLock(accountData, cancellingOwner)
 
-    await pressButton("Sign out")
-    await pressButton("Sign out")
+    await signOutFromLockScreen()
 
     expect(await readStoredSession(adapters)).toBeNull()
     expect(screen.queryByText(LOCK_TITLE)).toBeNull()
@@ -149,6 +153,22 @@ describe("AppLockRow", () => {
     await pressSwitch()
     unmount()
     adapters.biometrics.result = "cancelled"
+
+    await renderWithProviders(<AppLockRow />, { adapters })
+
+    expect(await screen.findByText(LOCK_TITLE)).toBeVisible()
+  })
+
+  it("locks the next sign-in after being turned on offline", async () => {
+    const { adapters, unmount } = await renderLock(<AppLockRow />, {
+      appLock: false,
+    })
+    act(() => adapters.network.setOnline(false))
+    await pressSwitch()
+    adapters.biometrics.result = "cancelled"
+    await spendTimeInBackground(adapters, 120_000)
+    await signOutFromLockScreen()
+    unmount()
 
     await renderWithProviders(<AppLockRow />, { adapters })
 

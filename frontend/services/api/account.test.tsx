@@ -69,3 +69,12 @@ it("signs out without waiting for the server", async () => {
 
   await waitFor(() => expect(hooks.user).toBeNull())
 })
+
+it("removes downloaded files on sign-out", async () => {
+  const { hooks, adapters } = await renderAccountHooks({})
+  adapters.fileTransfer.downloads.push({ fileName: "enquiries.csv" })
+
+  await act(async () => hooks.signOut.mutate())
+
+  await waitFor(() => expect(adapters.fileTransfer.downloads).toEqual([]))
+})

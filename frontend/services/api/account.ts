@@ -74,14 +74,11 @@ export function useUpdatePreferences() {
   })
 }
 
-/** Works offline: the device forgets the token even if revoking it fails. */
+/** Works offline: the token is revoked once the server can be reached. */
 export function useSignOut() {
-  const { scope, sessionStore } = useDataContext()
+  const { sessionStore } = useDataContext()
   return useMutation({
-    mutationFn: () => {
-      scope.apiClient.DELETE("/auth/session").catch(() => undefined)
-      return sessionStore.getState().endSession("signed_out")
-    },
+    mutationFn: () => sessionStore.getState().endSession("signed_out"),
   })
 }
 

@@ -27,7 +27,7 @@ export function useFileSharing() {
 
       const controller = new AbortController()
       const timer = setTimeout(() => controller.abort(), DOWNLOAD_TIMEOUT_MS)
-      const result = await fileTransfer
+      const uri = await fileTransfer
         .download({
           url: baseUrl + path,
           headers: { Authorization: `Bearer ${token}` },
@@ -35,10 +35,7 @@ export function useFileSharing() {
           signal: controller.signal,
         })
         .finally(() => clearTimeout(timer))
-      if (!result.ok) {
-        throw new Error(`GET ${path} returned status ${result.status}`)
-      }
-      await sharing.shareFile({ uri: result.uri, mimeType }, title)
+      await sharing.shareFile({ uri, mimeType }, title)
     },
   })
 }

@@ -127,7 +127,7 @@ describe("document picker", () => {
 })
 
 describe("file transfer", () => {
-  const { upload, download } = createFileTransferAdapter()
+  const { upload, download, removeCachedFiles } = createFileTransferAdapter()
   const url = "https://api.tapsetu.test/media"
   const headers = { Authorization: "Bearer token" }
   const file = { uri: "file:///cache/a.jpg", mimeType: "image/jpeg" }
@@ -164,23 +164,33 @@ describe("file transfer", () => {
     await expect(upload({ url, headers, file })).rejects.toThrow()
   })
 
-  it("saves a download under fileName", async () => {
-    jest.spyOn(globalThis, "fetch").mockResolvedValue(new Response("a,b"))
+  it("replaces an earlier download with the same fileName", async () => {
+    disk.files.set("file:///cache/Downloads/taps.csv", "earlier")
+    disk.download.mockResolvedValueOnce("a,b")
 
-    const { uri } = await download({ url, headers, fileName: "taps.csv" })
+    const uri = await download({ url, headers, fileName: "taps.csv" })
 
-    expect(uri).toBe("file:///cache/taps.csv")
-    expect(Buffer.from(disk.files.get(uri)).toString()).toBe("a,b")
+    expect(uri).toBe("file:///cache/Downloads/taps.csv")
+    expect(disk.files.get(uri)).toBe("a,b")
   })
 
-  it("returns the status of a refused download", async () => {
-    const response = new Response("", { status: 401 })
-    jest.spyOn(globalThis, "fetch").mockResolvedValue(response)
+  it("rejects a failed download", async () => {
+    disk.download.mockRejectedValueOnce(new Error("response has status: 401"))
 
-    expect(await download({ url, headers, fileName: "taps.csv" })).toEqual({
-      ok: false,
-      status: 401,
-    })
+    await expect(
+      download({ url, headers, fileName: "taps.csv" }),
+    ).rejects.toThrow()
+  })
+
+  it("removes downloads and picked files, and nothing else", async () => {
+    disk.files.clear()
+    disk.files.set("file:///cache/Downloads/taps.csv", "a,b")
+    disk.files.set("file:///cache/ImageManipulator/a.jpg", "bytes")
+    disk.files.set("file:///cache/icons.ttf", "bytes")
+
+    await removeCachedFiles()
+
+    expect([...disk.files.keys()]).toEqual(["file:///cache/icons.ttf"])
   })
 })
 

@@ -1,5 +1,14 @@
-import { File, Paths, UploadType } from "expo-file-system"
+import { Directory, File, Paths, UploadType } from "expo-file-system"
 import type { FileTransferAdapter } from "./types/files"
+
+const DOWNLOAD_DIRECTORY_NAME = "Downloads"
+/** Each Expo module writes to a cache directory that has the module's name. */
+const CACHE_DIRECTORY_NAMES = [
+  DOWNLOAD_DIRECTORY_NAME,
+  "DocumentPicker",
+  "ImageManipulator",
+  "ImagePicker",
+]
 
 export function createFileTransferAdapter(): FileTransferAdapter {
   return {
@@ -18,16 +27,23 @@ export function createFileTransferAdapter(): FileTransferAdapter {
         },
       }),
 
-    // `File.downloadFileAsync` hides the status, which a 401 handler needs.
+    // On Android, expo/fetch resolves a partial body when the connection drops.
     async download({ url, headers, fileName, signal }) {
-      const response = await fetch(url, { headers, signal })
-      if (!response.ok) return { ok: false, status: response.status }
+      const directory = new Directory(Paths.cache, DOWNLOAD_DIRECTORY_NAME)
+      directory.create({ idempotent: true })
+      const file = await File.downloadFileAsync(
+        url,
+        new File(directory, fileName),
+        { headers, signal, idempotent: true },
+      )
+      return file.uri
+    },
 
-      const bytes = new Uint8Array(await response.arrayBuffer())
-      const file = new File(Paths.cache, fileName)
-      file.create({ overwrite: true })
-      file.write(bytes)
-      return { ok: true, uri: file.uri }
+    async removeCachedFiles() {
+      for (const name of CACHE_DIRECTORY_NAMES) {
+        const directory = new Directory(Paths.cache, name)
+        if (directory.exists) directory.delete()
+      }
     },
   }
 }

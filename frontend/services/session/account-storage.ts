@@ -3,7 +3,7 @@ import type { KeyValueStorage } from "@/services/device/types/storage"
 export type AccountStorage = KeyValueStorage & {
   /** Ignores all later writes, such as a throttled save after sign-out. */
   close: () => void
-  removeAll: (retainedKeys?: string[]) => Promise<void>
+  removeAll: (retainedKeys: string[]) => Promise<void>
 }
 
 const INDEX_KEY = "index"
@@ -40,12 +40,10 @@ export function createAccountStorage(
   }
 
   async function removeItems(retainedKeys: string[]) {
-    for (const key of await readIndex()) {
-      if (!retainedKeys.includes(key)) {
-        await fileStorage.removeItem(toFileKey(key))
-      }
-    }
-    if (retainedKeys.length === 0) {
+    const keys = await readIndex()
+    const removedKeys = keys.filter((key) => !retainedKeys.includes(key))
+    for (const key of removedKeys) await fileStorage.removeItem(toFileKey(key))
+    if (removedKeys.length === keys.length) {
       await fileStorage.removeItem(toFileKey(INDEX_KEY))
     }
   }
@@ -57,8 +55,7 @@ export function createAccountStorage(
     },
     removeItem: (key) =>
       runInOrder(() => fileStorage.removeItem(toFileKey(key))),
-    removeAll: (retainedKeys = []) =>
-      runInOrder(() => removeItems(retainedKeys)),
+    removeAll: (retainedKeys) => runInOrder(() => removeItems(retainedKeys)),
     close: () => {
       isClosed = true
     },

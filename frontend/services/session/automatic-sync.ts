@@ -1,9 +1,13 @@
 import { focusManager, onlineManager } from "@tanstack/react-query"
 
+import type { HttpTransport } from "@/services/api/api-fetch"
 import type { Adapters } from "@/services/device/adapters"
 
 import type { AccountScope } from "./account-scope"
 import { refreshSession } from "./session-refresh"
+import { revokeQueuedToken } from "./token-revocation"
+
+type SyncAdapters = Pick<Adapters, "appState" | "network" | "secureStorage">
 
 const PROBE_INTERVAL_MS = 15_000
 
@@ -13,13 +17,18 @@ const PROBE_INTERVAL_MS = 15_000
  */
 export function startAutomaticSync(
   scope: AccountScope,
-  { appState, network }: Pick<Adapters, "appState" | "network">,
+  { appState, network, secureStorage }: SyncAdapters,
+  http: HttpTransport,
 ): () => void {
   let probeTimer: ReturnType<typeof setInterval> | undefined
 
   function syncAccount() {
     void refreshSession(scope)
     void scope.editQueue.flush()
+    // The next sync repeats a failed revocation.
+    if (network.isOnline()) {
+      revokeQueuedToken(secureStorage, http).catch(() => undefined)
+    }
   }
 
   // The system reports nothing when an unreachable server recovers.

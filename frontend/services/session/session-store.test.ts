@@ -80,9 +80,37 @@ describe("a restart", () => {
 })
 
 describe("signing out", () => {
+  beforeEach(() => api.setRoutes({ "DELETE /auth/session": null }))
+
+  it("revokes the token after an offline sign-out and a restart", async () => {
+    const { token } = getSession()
+    device.network.setOnline(false)
+    await device.getSessionState().endSession("signed_out")
+    await device.restart()
+
+    device.network.setOnline(true)
+    await advanceTime()
+
+    expect(api.getRequests("DELETE /auth/session")).toMatchObject([
+      { headers: { authorization: `Bearer ${token}` } },
+    ])
+  })
+
+  it.each([
+    [401, 0],
+    [503, 1],
+  ])("after status %i keeps %i tokens to revoke", async (status, count) => {
+    api.setRoutes({ "DELETE /auth/session": createErrorResponse(status, "") })
+
+    await device.getSessionState().endSession("signed_out")
+    await advanceTime()
+
+    expect(device.secureStorage.items.size).toBe(count)
+  })
+
   it("removes the token and every file of the account", async () => {
     await device.getScope().storage.setItem("chat-history", "[]")
-    device.network.setOnline(false)
+    api.setRoutes({ "PATCH /cards/:id": createErrorResponse(503, "") })
     device.getEdits().updateRecord(card, { name: "Gate" })
     await device.refetchRecords()
 

@@ -7,14 +7,23 @@ import {
   type AccountScope,
   type SessionDependencies,
 } from "./account-scope"
+import { APP_LOCK_MARKER_KEY } from "./app-lock-setting"
 import type { Session } from "./session"
 import {
   readStoredSession,
   removeStoredSession,
   writeStoredSession,
 } from "./stored-session"
+import { queueTokenRevocation } from "./token-revocation"
 
 type SessionEndReason = "signed_out" | "expired" | "deleted"
+
+// Edits outlive an expired token and sync at the next sign-in.
+const RETAINED_KEYS_BY_END_REASON: Record<SessionEndReason, string[]> = {
+  signed_out: [APP_LOCK_MARKER_KEY],
+  expired: [APP_LOCK_MARKER_KEY, EDIT_QUEUE_STORAGE_KEY],
+  deleted: [],
+}
 
 type SessionState = {
   /** Null until `restoreSession` resolves. */
@@ -62,13 +71,14 @@ export function createSessionStore(
 
       endSession: async (reason) => {
         const { scope } = get()
+        const token = scope?.state.getState().session?.token
         scope?.close()
         try {
           await removeStoredSession(adapters)
-          // Edits outlive an expired token and sync at the next sign-in.
-          await scope?.storage.removeAll(
-            reason === "expired" ? [EDIT_QUEUE_STORAGE_KEY] : [],
-          )
+          await scope?.storage.removeAll(RETAINED_KEYS_BY_END_REASON[reason])
+          if (token && reason === "signed_out") {
+            await queueTokenRevocation(adapters.secureStorage, token)
+          }
         } finally {
           await switchScope(null, reason)
         }

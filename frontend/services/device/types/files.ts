@@ -52,13 +52,14 @@ export type DownloadRequest = {
   signal?: AbortSignal
 }
 
-export type DownloadResult =
-  { ok: true; uri: string } | { ok: false; status: number }
-
-/** Both resolve for any HTTP status, and reject on a network error or abort. */
+/** A transfer rejects on a network error or an abort. */
 export type FileTransferAdapter = {
+  /** Resolves for any HTTP status. */
   upload: (request: UploadRequest) => Promise<{ status: number; body: string }>
-  download: (request: DownloadRequest) => Promise<DownloadResult>
+  /** Resolves to the file's URI. Rejects unless the status is 2xx. */
+  download: (request: DownloadRequest) => Promise<string>
+  /** Removes every download and the app's copy of every picked file. */
+  removeCachedFiles: () => Promise<void>
 }
 
 export type TextRecognitionAdapter = {
