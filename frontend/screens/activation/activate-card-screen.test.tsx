@@ -1,6 +1,6 @@
-import { act, screen } from "@testing-library/react-native"
+import { act, screen, waitFor } from "@testing-library/react-native"
 import { createFakeAdapters } from "@/dev/fakes/fake-adapters"
-import { buildCard, createCardRoutes } from "@/test/cards"
+import { buildCard, createCardRoutes, listCardPatches } from "@/test/cards"
 import { createErrorResponse } from "@/test/fake-api"
 import { pressOption } from "@/test/choices"
 import { scanQrCode } from "@/test/device-actions"
@@ -66,6 +66,30 @@ describe("scanning a card", () => {
     expect(getCurrentRoute().params).toEqual({ cardId: "card-1" })
   })
 
+  it("offers to open a card that was activated on another phone", async () => {
+    const { api, adapters } = await renderActivation()
+    await waitFor(() => expect(api.getRequests("GET /cards")).toHaveLength(1))
+    api.setRoutes({
+      ...createCardRoutes([buildCard()]),
+      "POST /cards/activate": createErrorResponse(409, "owned_self"),
+    })
+
+    await scanQrCode(adapters, FIRST_LINK)
+
+    expect(await screen.findByText("Open this card")).toBeOnTheScreen()
+  })
+
+  it("retries an unanswered lookup without another scan", async () => {
+    const { api, adapters } = await renderActivation()
+    api.loseNextResponse()
+    await scanQrCode(adapters, FIRST_LINK)
+    await screen.findByText("The card could not be checked")
+
+    await pressButton("Retry")
+
+    expect(await screen.findByText("Set up your card")).toBeOnTheScreen()
+  })
+
   it("explains a QR that holds no card code", async () => {
     const { adapters } = await renderActivation()
 
@@ -126,24 +150,44 @@ describe("setting up a card", () => {
   })
 
   it("keeps the form when the connection is lost", async () => {
-    const { api } = await fillInFirstCard()
-    api.setReachable(false)
+    const { adapters } = await fillInFirstCard()
+    await act(async () => adapters.network.setOnline(false))
 
     await pressButton("Activate card")
 
     await screen.findByText("Activation needs a connection")
     expect(screen.getByLabelText("Card name")).toHaveDisplayValue("Table 1")
   })
+})
 
-  it("succeeds on a retry after a lost response", async () => {
-    const { api } = await fillInFirstCard()
-    api.loseNextResponse()
+describe("after a lost activation response", () => {
+  async function loseActivationResponse() {
+    const result = await fillInFirstCard()
+    result.api.loseNextResponse()
     await pressButton("Activate card")
-    await screen.findByText("Activation needs a connection")
+    await screen.findByText(/Check your connection/)
+    return result
+  }
+
+  it("succeeds on a retry", async () => {
+    await loseActivationResponse()
 
     await pressButton("Activate card")
 
     expect(await screen.findByText("Table 1 is live")).toBeOnTheScreen()
+  })
+
+  it("saves a correction that was made before the retry", async () => {
+    const { api } = await loseActivationResponse()
+    await fillField("Website address", "example.in/menu")
+
+    await pressButton("Activate card")
+
+    await waitFor(() =>
+      expect(listCardPatches(api)).toMatchObject([
+        { destValue: "https://example.in/menu" },
+      ]),
+    )
   })
 })
 

@@ -9,7 +9,7 @@ import { IconTile } from "@/components/icon-tile"
 import { Text } from "@/components/text"
 import { useCards } from "@/services/api/cards"
 import { getErrorMessage } from "@/services/api/error-message"
-import { ApiError } from "@/services/api/errors"
+import { ApiError, NetworkError } from "@/services/api/errors"
 
 const REJECTION_APPEARANCES = {
   unknown_card: { icon: "help-circle", tone: "amber" },
@@ -49,13 +49,25 @@ function describeFailure(failure: ScanFailure, t: TFunction) {
   }
 }
 
-type ScanFailureSheetProps = { failure: ScanFailure; onClose: () => void }
+type ScanFailureSheetProps = {
+  failure: ScanFailure
+  isRetrying: boolean
+  onRetry: (code: string) => void
+  onClose: () => void
+}
 
-export function ScanFailureSheet({ failure, onClose }: ScanFailureSheetProps) {
+export function ScanFailureSheet({
+  failure,
+  isRetrying,
+  onRetry,
+  onClose,
+}: ScanFailureSheetProps) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const ownCard = useCards().data?.find(({ code }) => code === failure.code)
   const { appearance, title, advice } = describeFailure(failure, t)
+  const isRetryable =
+    failure.code !== null && failure.error instanceof NetworkError
 
   return (
     <BottomSheet
@@ -74,10 +86,17 @@ export function ScanFailureSheet({ failure, onClose }: ScanFailureSheetProps) {
               }
             />
           )}
+          {isRetryable && !ownCard && (
+            <Button
+              label={t("common.retry")}
+              isBusy={isRetrying}
+              onPress={() => onRetry(failure.code)}
+            />
+          )}
           <Button
             label={t("activation.scanAgain")}
             icon="scan-outline"
-            variant={ownCard ? "secondary" : "primary"}
+            variant={ownCard || isRetryable ? "secondary" : "primary"}
             onPress={onClose}
           />
         </>

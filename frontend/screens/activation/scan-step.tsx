@@ -12,6 +12,7 @@ import { useAdapters } from "@/providers/adapters-provider"
 import {
   useCardCodeLookup,
   useCards,
+  useIsFetchingCards,
   type Card,
   type UnassignedCard,
 } from "@/services/api/cards"
@@ -39,6 +40,7 @@ export function ScanStep({
   const { haptics } = useAdapters()
   const isOffline = useIsOffline()
   const { refetch: refetchCards } = useCards()
+  const isFetchingCards = useIsFetchingCards()
   const summarizeDestination = useDestinationSummary()
   const lookup = useCardCodeLookup()
   const [failure, setFailure] = useState<ScanFailure | null>(null)
@@ -56,7 +58,7 @@ export function ScanStep({
     })
   }
 
-  function readScan(content: string) {
+  function handleScan(content: string) {
     const code = normalizeCardCode(content)
     if (!code.ok) return reportFailure({ code: null })
     // The card that was just activated is usually still in front of the camera.
@@ -105,7 +107,11 @@ export function ScanStep({
           illustration="offline"
           title={t("activation.offline.title")}
           message={t("activation.offline.message")}
-          action={{ label: t("common.retry"), onPress: refetchCards }}
+          action={{
+            label: t("common.retry"),
+            onPress: refetchCards,
+            isBusy: isFetchingCards,
+          }}
         />
       ) : (
         <QrScanner
@@ -115,11 +121,16 @@ export function ScanStep({
               : t("activation.instruction")
           }
           isPaused={lookup.isPending || failure !== null || isTyping}
-          onScan={readScan}
+          onScan={handleScan}
         />
       )}
       {failure && (
-        <ScanFailureSheet failure={failure} onClose={() => setFailure(null)} />
+        <ScanFailureSheet
+          failure={failure}
+          isRetrying={lookup.isPending}
+          onRetry={lookUpCode}
+          onClose={() => setFailure(null)}
+        />
       )}
       {isTyping && (
         <CardCodeSheet

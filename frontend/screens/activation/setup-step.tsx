@@ -1,5 +1,5 @@
 import { formatCardCode } from "@rules/card-code"
-import type { Destination } from "@rules/destination"
+import { isSameDestination, type Destination } from "@rules/destination"
 import { FormProvider, useForm } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
@@ -20,6 +20,7 @@ import {
 import { getErrorMessage } from "@/services/api/error-message"
 import { NetworkError } from "@/services/api/errors"
 import { CardNameField } from "../cards/card-name-field"
+import { useCardEdits } from "../cards/use-card-edits"
 import { DestinationFields } from "../destination/destination-fields"
 import {
   hasTypedChanges,
@@ -50,6 +51,7 @@ export function SetupStep({
   const { t } = useTranslation()
   const { phone, publicBaseUrl } = useCurrentUser()
   const activation = useCardActivation()
+  const { changeDestinations } = useCardEdits()
   const confirmDiscard = useConfirmDiscard()
   const showChoiceError = useChoiceErrorToast()
   const form = useForm<ActivationFormValues, unknown, CardSetup>({
@@ -62,11 +64,24 @@ export function SetupStep({
   const isDirty = hasTypedChanges(form.formState.dirtyFields)
   useDiscardGuard(isDirty)
 
-  const activate = form.handleSubmit(
+  // `savedCard` differs from `setup` when an attempt whose response was lost
+  // activated the card, and the form was edited before the retry.
+  async function completeActivation(savedCard: Card, setup: CardSetup) {
+    const isSetupSaved =
+      savedCard.name === setup.name && isSameDestination(savedCard, setup)
+    if (
+      isSetupSaved ||
+      (await changeDestinations([savedCard], setup, t("cardDetail.updated")))
+    ) {
+      onActivated({ ...savedCard, ...setup })
+    }
+  }
+
+  const activateCard = form.handleSubmit(
     (setup) =>
       activation.mutate(
         { ...setup, code: card.code },
-        { onSuccess: onActivated },
+        { onSuccess: (savedCard) => completeActivation(savedCard, setup) },
       ),
     showChoiceError,
   )
@@ -82,7 +97,7 @@ export function SetupStep({
         <Notice
           tone="danger"
           message={
-            error instanceof NetworkError
+            error instanceof NetworkError && error.code === "offline"
               ? t("activation.offline.title")
               : getErrorMessage(error, t)
           }
@@ -91,7 +106,7 @@ export function SetupStep({
       <Button
         label={t("cards.activate")}
         isBusy={activation.isPending || form.formState.isSubmitting}
-        onPress={activate}
+        onPress={activateCard}
       />
     </>
   )

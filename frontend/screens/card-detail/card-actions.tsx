@@ -29,6 +29,7 @@ export function CardActions({ card }: { card: Card }) {
           icon={isPaused ? "play" : "pause"}
           variant="secondary"
           size="small"
+          isDisabled={card.suspensionReason !== null}
           onPress={() => (isPaused ? resumeCards([card]) : pauseCards([card]))}
         />
       </ButtonRow>

@@ -9,6 +9,7 @@ import {
   listCardPatches,
   WEBSITE_DESTINATION,
 } from "@/test/cards"
+import { createErrorResponse } from "@/test/fake-api"
 import { buildInsights, buildTapDaily } from "@/test/insights"
 import { fillField, pressButton } from "@/test/interactions"
 import { renderScreen } from "@/test/render"
@@ -41,6 +42,24 @@ describe("card detail", () => {
     await renderCardDetail(cardFields)
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen()
+  })
+
+  it("does not offer to resume a suspended card", async () => {
+    await renderCardDetail({ state: "paused", suspensionReason: "Lost" })
+
+    expect(screen.getByText("Opens after the suspension")).toBeOnTheScreen()
+    expect(screen.getByRole("button", { name: "Resume" })).toBeDisabled()
+  })
+
+  it("does not claim that customers see a pause that has not synced", async () => {
+    const { adapters } = await renderCardDetail()
+    act(() => adapters.network.setOnline(false))
+    await pressButton("Pause")
+
+    await pressButton("Pause")
+
+    await screen.findByText("Not live yet")
+    expect(screen.queryByText(/temporarily unavailable/)).toBeNull()
   })
 
   it("warns when the card opens an unpublished profile", async () => {
@@ -125,6 +144,17 @@ describe("releasing a card", () => {
     expect(getCurrentRoute().params).toEqual({ screen: "Cards" })
   })
 
+  it("succeeds when an earlier attempt already released it", async () => {
+    await renderCardDetail(
+      {},
+      { "POST /cards/:id/release": createErrorResponse(404, "not_found") },
+    )
+
+    await confirmRelease()
+
+    expect(await screen.findByText("Card released")).toBeOnTheScreen()
+  })
+
   it("releases nothing when authentication fails", async () => {
     const { api, adapters } = await renderCardDetail()
     adapters.biometrics.result = "failed"
@@ -146,16 +176,18 @@ describe("releasing a card", () => {
 })
 
 describe("destination history", () => {
-  function renderWithEarlierEntry(entryFields) {
-    const entry = {
+  function buildEntry(id, overrides = {}) {
+    return {
+      id,
       ...WEBSITE_DESTINATION,
       timeWindows: [],
       changedAt: "2027-01-01T04:30:00.000Z",
+      ...overrides,
     }
-    const entries = [
-      { ...entry, id: "2" },
-      { ...entry, id: "1", ...entryFields },
-    ]
+  }
+
+  function renderWithEarlierEntry(entryFields) {
+    const entries = [buildEntry("2"), buildEntry("1", entryFields)]
     return renderCardDetail(
       {},
       { "GET /cards/:id/history": buildPage(entries) },
@@ -173,6 +205,56 @@ describe("destination history", () => {
     await pressButton("Restore")
 
     await waitFor(() => expect(listCardPatches(api)).toMatchObject([earlier]))
+  })
+
+  it("loads the next page on Show more", async () => {
+    const firstPage = {
+      items: [buildEntry("3"), buildEntry("2")],
+      nextCursor: "2",
+    }
+    const lastPage = buildPage([
+      buildEntry("1", buildUpiDestination("old@okbank")),
+    ])
+    await renderCardDetail(
+      {},
+      {
+        "GET /cards/:id/history": ({ query }) =>
+          query.cursor === "2" ? lastPage : firstPage,
+      },
+    )
+
+    await pressButton("Show more")
+
+    expect(await screen.findByText(/old@okbank/)).toBeOnTheScreen()
+  })
+
+  it("offers to undo a change that has not synced", async () => {
+    const { adapters } = await renderWithEarlierEntry({
+      destValue: "https://old.example.in/",
+    })
+    await screen.findByText("Current")
+    act(() => adapters.network.setOnline(false))
+    await pressButton("Restore old.example.in")
+
+    await pressButton("Restore")
+
+    expect(
+      await screen.findByRole("button", { name: "Restore example.in" }),
+    ).toBeOnTheScreen()
+  })
+
+  it("offers an entry that differs only in a window's hours", async () => {
+    const entries = [
+      buildEntry("2", { timeWindows: [buildTimeWindow()] }),
+      buildEntry("1", { timeWindows: [buildTimeWindow({ endMinute: 960 })] }),
+    ]
+
+    await renderCardDetail(
+      { timeWindows: [buildTimeWindow()] },
+      { "GET /cards/:id/history": buildPage(entries) },
+    )
+
+    expect(await screen.findAllByText("Restore")).toHaveLength(1)
   })
 
   it("asks to confirm the payee of a restored UPI destination", async () => {

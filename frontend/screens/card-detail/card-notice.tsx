@@ -31,7 +31,8 @@ export function CardNotice({ card }: { card: Card }) {
       />
     )
   }
-  if (card.state === "paused") {
+  // Customers still reach a card whose pause has not synced.
+  if (card.state === "paused" && !card.isPending) {
     return (
       <Notice
         tone="warning"

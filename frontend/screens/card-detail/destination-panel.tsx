@@ -22,6 +22,8 @@ export function DestinationPanel({ card }: { card: Card }) {
   const closeSheet = () => setOpenSheet(null)
 
   function getLabel(): string {
+    if (card.suspensionReason !== null)
+      return t("cardDetail.opensAfterSuspension")
     if (card.state === "paused") return t("cardDetail.opensWhenResumed")
     return liveWindow ? t("cardDetail.otherTimes") : t("cardDetail.opens")
   }

@@ -1,26 +1,25 @@
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
-import { Badge } from "@/components/badge"
 import { Button } from "@/components/button"
-import { DestinationIcon } from "@/components/destination-icon"
 import { ListGroup } from "@/components/list-group"
-import { ListRow } from "@/components/list-row"
 import { Notice } from "@/components/notice"
-import { useDestinationSummary } from "@/components/use-destination-summary"
-import { useFormatters } from "@/lib/use-formatters"
+import { useToast } from "@/components/toast"
+import { hasSameDestinations } from "@/lib/card-destinations"
 import { useCardHistory, type Card } from "@/services/api/cards"
+import { getErrorMessage } from "@/services/api/error-message"
 import { ApiError } from "@/services/api/errors"
+import { HistoryRow } from "./history-row"
 import { useHistoryRestore } from "./use-history-restore"
 
 const COLLAPSED_ENTRY_COUNT = 3
 
 export function HistoryList({ card }: { card: Card }) {
   const { t } = useTranslation()
-  const { formatDateTime } = useFormatters()
-  const { data: entries, error, refetch } = useCardHistory(card.id)
-  const summarizeDestination = useDestinationSummary()
+  const historyQuery = useCardHistory(card.id)
   const restoreEntry = useHistoryRestore(card)
+  const toast = useToast()
   const [isExpanded, setIsExpanded] = useState(false)
+  const { data: entries, error, refetch } = historyQuery
 
   // A network error needs no notice: the offline banner already explains it.
   if (!entries && error instanceof ApiError) {
@@ -31,52 +30,41 @@ export function HistoryList({ card }: { card: Card }) {
       />
     )
   }
-  // The first entry is the activation, which alone is no history.
+  // A new card's only entry is its activation, with nothing to restore.
   if (!entries || entries.length < 2) return null
 
   const visibleEntries = isExpanded
     ? entries
     : entries.slice(0, COLLAPSED_ENTRY_COUNT)
+  const hasHiddenEntries = visibleEntries.length < entries.length
+
+  async function showMoreEntries() {
+    setIsExpanded(true)
+    if (hasHiddenEntries) return
+    const result = await historyQuery.fetchNextPage()
+    if (result.isError) toast.showError(getErrorMessage(result.error, t))
+  }
 
   return (
     <ListGroup title={t("cardHistory.title")}>
       {visibleEntries.map((entry, index) => {
-        const { title, value } = summarizeDestination(entry)
-        const count = entry.timeWindows.length
-        const details = [formatDateTime(entry.changedAt)]
-        if (count > 0) details.push(t("cardHistory.timeWindowCount", { count }))
+        // While an edit is pending, the newest entry is the one that undoes it.
+        const isSameAsCard = hasSameDestinations(entry, card)
         return (
-          <ListRow
+          <HistoryRow
             key={entry.id}
-            title={title}
-            subtitle={[value, details.join(" · ")].filter(Boolean).join("\n")}
-            leading={<DestinationIcon type={entry.destType} size={36} />}
-            titleAccessory={
-              index === 0 && (
-                <Badge label={t("cardHistory.current")} tone="gray" />
-              )
-            }
-            trailing={
-              index > 0 && (
-                <Button
-                  label={t("cardHistory.restore")}
-                  accessibilityLabel={t("cardHistory.restoreLabel", {
-                    destination: value || title,
-                  })}
-                  variant="secondary"
-                  size="small"
-                  onPress={() => restoreEntry(entry)}
-                />
-              )
-            }
+            entry={entry}
+            isCurrent={index === 0 && isSameAsCard}
+            onRestore={isSameAsCard ? undefined : () => restoreEntry(entry)}
           />
         )
       })}
-      {visibleEntries.length < entries.length && (
+      {(hasHiddenEntries || historyQuery.hasNextPage) && (
         <Button
           label={t("cardHistory.showMore")}
           variant="text"
-          onPress={() => setIsExpanded(true)}
+          isBusy={historyQuery.isFetchingNextPage}
+          onPress={showMoreEntries}
         />
       )}
     </ListGroup>

@@ -36,7 +36,7 @@ export function useCardEdits() {
 
     async changeDestinations(
       cards: Card[],
-      changes: Partial<CardDestinations>,
+      changes: Partial<CardDestinations & Pick<Card, "name">>,
       successMessage: string,
     ): Promise<boolean> {
       const isConfirmed = await confirmUpiChange(cards, changes)

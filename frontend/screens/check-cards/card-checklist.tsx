@@ -31,8 +31,13 @@ function CheckMark({ isChecked }: { isChecked: boolean }) {
 
 export function CardChecklist({ cards }: { cards: Card[] }) {
   const { t } = useTranslation()
-  const { latestCheck, checkedIds, warningCount, recordScan, restart } =
-    useCardChecklist(cards)
+  const {
+    latestCheck,
+    checkedIds,
+    warningCount,
+    recordScan,
+    restartChecklist,
+  } = useCardChecklist(cards)
   const isChecked = (card: Card) => checkedIds.has(card.id)
   const remainingFirst = sortCardsByName(cards).sort(
     (a, b) => Number(isChecked(a)) - Number(isChecked(b)),
@@ -71,7 +76,7 @@ export function CardChecklist({ cards }: { cards: Card[] }) {
               ? t("checkCards.warnings", { count: warningCount })
               : t("checkCards.noWarnings")
           }
-          action={{ label: t("checkCards.restart"), onPress: restart }}
+          action={{ label: t("checkCards.restart"), onPress: restartChecklist }}
         />
       )}
     </>

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native"
+import { act, screen } from "@testing-library/react-native"
 import {
   buildStandee,
   buildUpiDestination,
@@ -81,6 +81,24 @@ describe("Check my cards", () => {
 
     expect(screen.getByText(/1 other QR code you scanned/)).toBeOnTheScreen()
   })
+
+  it.each([
+    [59, "1 of 2 checked"],
+    [61, "0 of 2 checked"],
+  ])(
+    "reopened after %i minutes, shows %s",
+    async (minuteCount, expectedProgress) => {
+      const { navigationRef } = await scanInOrder([TABLE_4_LINK])
+      await pressButton("Back")
+      const returnTimeMs = Date.now() + minuteCount * 60_000
+      const clock = jest.spyOn(Date, "now").mockReturnValue(returnTimeMs)
+
+      await act(async () => navigationRef.navigate("Subject"))
+
+      clock.mockRestore()
+      expect(await screen.findByText(expectedProgress)).toBeOnTheScreen()
+    },
+  )
 
   it("clears the checklist on Start again", async () => {
     await scanInOrder([TABLE_4_LINK, TABLE_5_LINK])

@@ -2,23 +2,17 @@ import { useNavigation } from "@react-navigation/native"
 import { useEffect } from "react"
 import { useTranslation } from "react-i18next"
 import { Notice } from "@/components/notice"
-import { useCardCodeLookup, useCards } from "@/services/api/cards"
+import { useCardCodeLookup } from "@/services/api/cards"
 import { ApiError } from "@/services/api/errors"
 
 /** Warns at once, then asks the server why the card is not in the list. */
 export function OtherCardResult({ code }: { code: string }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const { refetch: refetchCards } = useCards()
   const { mutate: lookUpCode, error, isSuccess } = useCardCodeLookup()
   const errorCode = error instanceof ApiError ? error.code : undefined
 
   useEffect(() => lookUpCode(code), [lookUpCode, code])
-
-  // The card was activated on another phone after this list was loaded.
-  useEffect(() => {
-    if (errorCode === "owned_self") void refetchCards()
-  }, [errorCode, refetchCards])
 
   if (isSuccess) {
     return (

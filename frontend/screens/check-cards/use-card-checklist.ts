@@ -1,8 +1,8 @@
-import { useState } from "react"
 import { checkScannedQr, type CardCheck } from "@/lib/card-check"
 import { useAdapters } from "@/providers/adapters-provider"
 import { useCurrentUser } from "@/services/api/account"
 import type { Card } from "@/services/api/cards"
+import { useScannedTexts } from "./use-scanned-texts"
 
 function isWarning({ kind }: CardCheck<Card>): boolean {
   return kind !== "own_card" && kind !== "own_upi"
@@ -12,7 +12,7 @@ function isWarning({ kind }: CardCheck<Card>): boolean {
 export function useCardChecklist(cards: Card[]) {
   const { publicBaseUrl } = useCurrentUser()
   const { haptics } = useAdapters()
-  const [scannedTexts, setScannedTexts] = useState<string[]>([])
+  const { scannedTexts, appendText, clearTexts } = useScannedTexts()
 
   const checkText = (text: string) => checkScannedQr(text, cards, publicBaseUrl)
   const checks = scannedTexts.map(checkText)
@@ -27,11 +27,8 @@ export function useCardChecklist(cards: Card[]) {
     warningCount: checks.filter(isWarning).length,
     recordScan(text: string) {
       haptics.play(isWarning(checkText(text)) ? "error" : "success")
-      setScannedTexts((texts) => [
-        ...texts.filter((other) => other !== text),
-        text,
-      ])
+      appendText(text)
     },
-    restart: () => setScannedTexts([]),
+    restartChecklist: clearTexts,
   }
 }

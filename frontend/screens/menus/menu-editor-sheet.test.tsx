@@ -43,6 +43,24 @@ describe("hosted menus", () => {
     )
   })
 
+  it("repeats the idempotency key on a retry after a lost response", async () => {
+    const { api } = await openMenuPicker()
+    await pressButton(/Upload a menu/)
+    await uploadPdf()
+    api.loseNextResponse()
+    await pressButton("Save menu")
+    await screen.findByText(/Check your connection/)
+
+    await pressButton("Save menu")
+
+    await screen.findByText("Menu saved")
+    const [firstKey, secondKey] = api
+      .getRequests("POST /menus")
+      .map(({ headers }) => headers["idempotency-key"])
+    expect(firstKey).toEqual(expect.any(String))
+    expect(secondKey).toBe(firstKey)
+  })
+
   it("requires a menu before the destination is saved", async () => {
     await openMenuPicker({ "GET /menus": buildPage([]) })
 

@@ -4,7 +4,9 @@ import { useTranslation } from "react-i18next"
 import { Button } from "@/components/button"
 import { Notice } from "@/components/notice"
 import { useDestinationSummary } from "@/components/use-destination-summary"
+import { getLiveDestination } from "@/lib/card-destinations"
 import { classifyQrContent } from "@/lib/qr-content"
+import { useCurrentMinute } from "@/lib/use-current-minute"
 import type { VCardContact } from "@/lib/vcard-contact"
 import { useCurrentUser } from "@/services/api/account"
 import { useCards } from "@/services/api/cards"
@@ -49,6 +51,7 @@ function ScannedCard({ code }: { code: string }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const summarizeDestination = useDestinationSummary()
+  const now = useCurrentMinute()
   const card = useCards().data?.find((ownCard) => ownCard.code === code)
 
   if (!card) {
@@ -69,7 +72,7 @@ function ScannedCard({ code }: { code: string }) {
     <ScanSummaryCard
       kind="card"
       title={card.name}
-      details={[summarizeDestination(card).line]}
+      details={[summarizeDestination(getLiveDestination(card, now)).line]}
     >
       <Button
         label={t("tools.scan.openCard")}

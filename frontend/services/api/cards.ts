@@ -1,5 +1,10 @@
 import type { Destination } from "@rules/destination"
-import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query"
+import {
+  useInfiniteQuery,
+  useIsFetching,
+  useMutation,
+  useQueryClient,
+} from "@tanstack/react-query"
 import {
   useRecordEdits,
   useSyncedRecords,
@@ -15,10 +20,20 @@ export type UnassignedCard = Schemas["UnassignedCard"]
 
 type NewCard = Destination & { code: string; name: string }
 
+const CARD_LIST_FILTER = { queryKey: queryKeys.cards, exact: true }
+
+function hasErrorCode(error: unknown, code: string): boolean {
+  return error instanceof ApiError && error.code === code
+}
+
 /** The owner's cards with pending edits applied. */
 export function useCards() {
   const { records, error, refetch } = useSyncedRecords("cards")
   return { data: records, error, refetch }
+}
+
+export function useIsFetchingCards(): boolean {
+  return useIsFetching(CARD_LIST_FILTER) > 0
 }
 
 /** Returns a function that reloads the cards with their taps and history. */
@@ -34,38 +49,50 @@ export function useCardsRefresh() {
 
 export function useCardHistory(cardId: string) {
   const apiClient = useApiClient()
-  return useQuery({
+  return useInfiniteQuery({
     queryKey: queryKeys.cardHistory(cardId),
-    queryFn: () =>
+    queryFn: ({ pageParam }) =>
       unwrapResponse(
         apiClient.GET("/cards/{id}/history", {
-          params: { path: { id: cardId } },
+          params: {
+            path: { id: cardId },
+            query: { cursor: pageParam || undefined },
+          },
         }),
       ),
-    select: (page) => page.items,
+    initialPageParam: "",
+    getNextPageParam: (page) => page.nextCursor,
+    select: ({ pages }) => pages.flatMap((page) => page.items),
   })
 }
 
 /** Checks that a code is unassigned. It saves nothing and counts no tap. */
 export function useCardCodeLookup() {
   const apiClient = useApiClient()
+  const queryClient = useQueryClient()
   return useMutation({
     mutationFn: (code: string) =>
       unwrapResponse(apiClient.POST("/cards/activate", { body: { code } })),
+    onError: (error) => {
+      // The cached list lacks a card that was activated on another phone.
+      if (hasErrorCode(error, "owned_self")) {
+        void queryClient.invalidateQueries(CARD_LIST_FILTER)
+      }
+    },
   })
 }
 
+/** After a lost response, resolves to the card as that attempt saved it. */
 export function useCardActivation() {
   const apiClient = useApiClient()
+  const queryClient = useQueryClient()
   const { storeServerRecord } = useRecordEdits("cards")
   return useMutation({
     mutationFn: async (body: NewCard) => {
       try {
         return await unwrapResponse(apiClient.POST("/cards", { body }))
       } catch (error) {
-        if (!(error instanceof ApiError && error.code === "owned_self"))
-          throw error
-        // An earlier attempt claimed the card, but its response was lost.
+        if (!hasErrorCode(error, "owned_self")) throw error
         const { items } = await unwrapResponse(apiClient.GET("/cards"))
         const card = items.find(({ code }) => code === body.code)
         if (!card) throw error
@@ -73,6 +100,8 @@ export function useCardActivation() {
       }
     },
     onSuccess: (card) => storeServerRecord(card),
+    // The server may have activated the card without its response arriving.
+    onError: () => void queryClient.invalidateQueries(CARD_LIST_FILTER),
   })
 }
 
@@ -81,10 +110,16 @@ export function useCardRelease() {
   const queryClient = useQueryClient()
   const { removeServerRecord } = useRecordEdits("cards")
   return useMutation({
-    mutationFn: (id: string) =>
-      unwrapResponse(
-        apiClient.POST("/cards/{id}/release", { params: { path: { id } } }),
-      ),
+    mutationFn: async (id: string) => {
+      try {
+        await apiClient.POST("/cards/{id}/release", {
+          params: { path: { id } },
+        })
+      } catch (error) {
+        // A retry after a lost response finds the card already released.
+        if (!hasErrorCode(error, "not_found")) throw error
+      }
+    },
     onSuccess: (_response, id) => {
       removeServerRecord(id)
       void queryClient.invalidateQueries({ queryKey: queryKeys.allInsights })

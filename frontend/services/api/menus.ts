@@ -1,4 +1,6 @@
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query"
+import { useRef } from "react"
+import { useAdapters } from "@/providers/adapters-provider"
 import { unwrapResponse, type Schemas } from "./client"
 import { useApiClient } from "./data-context"
 import { queryKeys } from "./query-keys"
@@ -27,10 +29,24 @@ function useMenuCache() {
   }
 }
 
+/** Returns a function that gives equal content the same idempotency key. */
+function useIdempotencyKeys() {
+  const { randomIds } = useAdapters()
+  const keysByContent = useRef(new Map<string, string>())
+
+  return function getIdempotencyKey(content: MenuContent): string {
+    const json = JSON.stringify(content)
+    const key = keysByContent.current.get(json) ?? randomIds.createUuid()
+    keysByContent.current.set(json, key)
+    return key
+  }
+}
+
 /** Replaces the content of `menu`, or creates a menu when it is undefined. */
 export function useMenuSave(menu: Menu | undefined) {
   const apiClient = useApiClient()
   const cache = useMenuCache()
+  const getIdempotencyKey = useIdempotencyKeys()
   return useMutation({
     mutationFn: (content: MenuContent) =>
       menu
@@ -40,11 +56,18 @@ export function useMenuSave(menu: Menu | undefined) {
               body: { ...content, updatedAt: menu.updatedAt },
             }),
           )
-        : unwrapResponse(apiClient.POST("/menus", { body: content })),
+        : unwrapResponse(
+            apiClient.POST("/menus", {
+              body: content,
+              headers: { "Idempotency-Key": getIdempotencyKey(content) },
+            }),
+          ),
     onSuccess: (savedMenu) =>
       cache.update((menus) =>
-        menu
-          ? menus.map((other) => (other.id === menu.id ? savedMenu : other))
+        menus.some(({ id }) => id === savedMenu.id)
+          ? menus.map((other) =>
+              other.id === savedMenu.id ? savedMenu : other,
+            )
           : [...menus, savedMenu],
       ),
     // After a stale write, the retry needs the server's updatedAt.

@@ -4,12 +4,26 @@ import { createTimePickerAdapter } from "./time-picker"
 
 jest.mock("@react-native-community/datetimepicker", () => "DateTimePicker")
 
-function renderPicker() {
+function renderPicker(minuteOfDay = 750) {
   const { TimePicker } = createTimePickerAdapter()
   const handlers = { onChange: jest.fn(), onClose: jest.fn() }
-  render(<TimePicker minuteOfDay={750} {...handlers} />)
+  render(<TimePicker minuteOfDay={minuteOfDay} {...handlers} />)
   return { ...handlers, pickerProps: screen.root.props }
 }
+
+it("shows the minute of the day in any time zone", () => {
+  const { value, timeZoneName } = renderPicker(750).pickerProps
+
+  expect(value.toLocaleTimeString("en-GB", { timeZone: timeZoneName })).toBe(
+    "12:30:00",
+  )
+})
+
+it("does not pass midnight as timestamp 0, which iOS ignores", () => {
+  const { value } = renderPicker(0).pickerProps
+
+  expect(value.getTime()).not.toBe(0)
+})
 
 it("reports the minute of the day in any time zone", () => {
   const { pickerProps, onChange } = renderPicker()

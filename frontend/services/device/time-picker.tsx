@@ -4,6 +4,8 @@ import { Platform } from "react-native"
 import type { TimePickerAdapter, TimePickerProps } from "./types/time-picker"
 
 const MINUTE_MS = 60_000
+// iOS treats timestamp 0 as unset and shows the current time instead.
+const BASE_DATE_MS = Date.UTC(2000, 0, 1)
 
 export function createTimePickerAdapter(): TimePickerAdapter {
   return { TimePicker }
@@ -24,7 +26,7 @@ function TimePicker({ minuteOfDay, onChange, onClose }: TimePickerProps) {
       mode="time"
       display={Platform.OS === "ios" ? "spinner" : "default"}
       timeZoneName="UTC"
-      value={new Date(minuteOfDay * MINUTE_MS)}
+      value={new Date(BASE_DATE_MS + minuteOfDay * MINUTE_MS)}
       onValueChange={reportTime}
       onDismiss={onClose}
     />
