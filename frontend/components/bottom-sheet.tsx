@@ -1,7 +1,7 @@
 import { useIsFocused } from "@react-navigation/native"
 import { useRef, type PropsWithChildren, type ReactNode } from "react"
 import { useTranslation } from "react-i18next"
-import { ScrollView, View } from "react-native"
+import { View } from "react-native"
 import Animated, {
   SlideInDown,
   SlideOutDown,
@@ -11,10 +11,12 @@ import Animated, {
 } from "react-native-reanimated"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { Backdrop, DismissArea, OVERLAY_TRANSITION_MS } from "./backdrop"
+import { FormScrollView } from "./form-scroll-view"
 import { IconButton } from "./icon-button"
 import { KeyboardAvoidingArea } from "./keyboard-avoiding-area"
 import { Overlay } from "./overlay"
 import { Text } from "./text"
+import { useAnnouncement } from "./use-announcement"
 
 const DISMISS_DRAG_DISTANCE = 80
 
@@ -50,6 +52,7 @@ function SheetPanel({ title, onClose, footer, children }: SheetPanelProps) {
   const dragStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: dragDistance.get() }],
   }))
+  useAnnouncement(title)
 
   return (
     <>
@@ -105,13 +108,12 @@ function SheetPanel({ title, onClose, footer, children }: SheetPanelProps) {
                   />
                 </View>
               </View>
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
+              <FormScrollView
                 alwaysBounceVertical={false}
                 contentContainerClassName="gap-3 px-4 pb-4 pt-1"
               >
                 {children}
-              </ScrollView>
+              </FormScrollView>
               {footer && <View className="gap-2 px-4 pb-4 pt-2">{footer}</View>}
             </View>
           </Animated.View>

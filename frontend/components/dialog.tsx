@@ -5,6 +5,7 @@ import { OVERLAY_SHADOW } from "@/theme/shadows"
 import { Backdrop, DismissArea } from "./backdrop"
 import { Overlay } from "./overlay"
 import { Text } from "./text"
+import { useAnnouncement } from "./use-announcement"
 
 type DialogPanelProps = PropsWithChildren<{
   title: string
@@ -31,6 +32,7 @@ export function DialogPanel({
   children,
 }: DialogPanelProps) {
   const insets = useSafeAreaInsets()
+  useAnnouncement(title)
 
   return (
     <View

@@ -47,12 +47,13 @@ export function Notice({
   return (
     <View
       role={tone === "danger" ? "alert" : undefined}
+      aria-live="polite"
       className={`flex-row gap-2.5 rounded-control p-3.5 ${className}`}
     >
       <Icon name={icon ?? defaultIcon} size={20} color={color} />
       <View className="flex-1 gap-0.5">
         {title && <Text weight="semibold">{title}</Text>}
-        <Text variant="secondary" color="text" aria-live="polite">
+        <Text variant="secondary" color="text">
           {message}
         </Text>
         {action && (

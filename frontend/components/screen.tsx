@@ -9,10 +9,11 @@ import {
   use,
   type PropsWithChildren,
   type ReactNode,
-  type Ref,
+  type RefObject,
 } from "react"
-import { ScrollView, View } from "react-native"
+import { View, type ScrollView } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
+import { FormScrollView } from "./form-scroll-view"
 import type { IconName } from "./icon"
 import { KeyboardAvoidingArea } from "./keyboard-avoiding-area"
 import { OfflineBanner } from "./offline-banner"
@@ -41,7 +42,7 @@ type ScreenProps = PropsWithChildren<{
   onRefresh?: () => unknown
   /** False gives the children a bare area, for a list or a camera. */
   isScrollable?: boolean
-  scrollRef?: Ref<ScrollView>
+  scrollRef?: RefObject<ScrollView | null>
 }>
 
 export function Screen({
@@ -83,10 +84,9 @@ export function Screen({
         <OfflineBanner />
         <RejectedEditsNotice />
         {isScrollable ? (
-          <ScrollView
+          <FormScrollView
             ref={scrollRef}
             refreshControl={refreshControl}
-            keyboardShouldPersistTaps="handled"
             contentContainerStyle={{
               flexGrow: 1,
               gap: 12,
@@ -96,7 +96,7 @@ export function Screen({
             }}
           >
             {children}
-          </ScrollView>
+          </FormScrollView>
         ) : (
           <ContentBottomPaddingContext value={paddingBottom}>
             <View className="flex-1">{children}</View>

@@ -1,5 +1,5 @@
 import { useMemo } from "react"
-import { AccessibilityInfo, View } from "react-native"
+import { AccessibilityInfo, StyleSheet, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import Toast, {
   type ToastConfig,
@@ -8,6 +8,7 @@ import Toast, {
 import { useAdapters } from "@/providers/adapters-provider"
 import { OVERLAY_SHADOW } from "@/theme/shadows"
 import { Icon, type IconName } from "./icon"
+import { KeyboardAvoidingArea } from "./keyboard-avoiding-area"
 import { Text } from "./text"
 
 // Clears the tab bar and a screen's footer button.
@@ -50,17 +51,24 @@ const TOAST_CONFIG: ToastConfig = {
   info: (params) => renderToast("information-circle", params),
 }
 
+/** The library avoids the keyboard on iOS only, so the area does it for both. */
 export function ToastHost() {
   const insets = useSafeAreaInsets()
 
   return (
-    <Toast
-      config={TOAST_CONFIG}
-      position="bottom"
-      bottomOffset={insets.bottom + BOTTOM_CLEARANCE}
-      keyboardOffset={BOTTOM_CLEARANCE}
-      swipeable={false}
-    />
+    <View className="pointer-events-none" style={StyleSheet.absoluteFill}>
+      <KeyboardAvoidingArea bottomInset={insets.bottom}>
+        <View className="flex-1">
+          <Toast
+            config={TOAST_CONFIG}
+            position="bottom"
+            bottomOffset={insets.bottom + BOTTOM_CLEARANCE}
+            avoidKeyboard={false}
+            swipeable={false}
+          />
+        </View>
+      </KeyboardAvoidingArea>
+    </View>
   )
 }
 

@@ -30,7 +30,7 @@ export const SHORTCUT_BY_ARTICLE_ID: Record<ArticleId, ShortcutName | null> = {
   "delete-account": "Settings",
   "destination-history": "Cards",
   "edit-many": "Cards",
-  "export-data": "Insights",
+  "export-data": "Settings",
   "inactive-card-alert": "Cards",
   "lock-tag": "Tools",
   "lost-card": "Cards",

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { Button } from "@/components/button"
-import { MediaImage } from "@/components/media-image"
+import { EnlargeableImage } from "@/components/enlargeable-image"
 import { MessageBubble } from "@/components/message-bubble"
 import { Surface } from "@/components/surface"
 import { Text } from "@/components/text"
@@ -68,12 +68,10 @@ export function SupportMessages({ request }: { request: SupportRequest }) {
         isOutgoing
       >
         {screenshotKey && (
-          <MediaImage
+          <EnlargeableImage
             mediaKey={screenshotKey}
-            size="medium"
-            contentFit="contain"
             label={t("support.thread.screenshot")}
-            className="my-1 h-56 min-w-52 rounded-control"
+            className="h-56 min-w-52 rounded-control"
           />
         )}
       </MessageBubble>

@@ -69,6 +69,14 @@ it("shows the transcript on request", async () => {
   expect(screen.getByText("Owner: Why?")).toBeVisible()
 })
 
+it("enlarges the screenshot on request", async () => {
+  await renderThread({ screenshotKey: "screenshot.jpg" })
+
+  fireEvent.press(await screen.findByRole("button", { name: /screenshot/i }))
+
+  expect(screen.getByRole("button", { name: "Close" })).toBeVisible()
+})
+
 it("closes the request", async () => {
   await renderThread()
 
