@@ -17,6 +17,8 @@ type GroupedListProps<Item> = {
   onEndReached?: () => void
   isLoadingMore?: boolean
   extraData?: unknown
+  /** How far beyond the viewport rows are rendered, in points. */
+  drawDistance?: number
   /** Scrolls to the top when it changes, as a search query does. */
   scrollResetKey?: string
   /** False spaces the items apart, for items that are cards themselves. */

@@ -57,7 +57,7 @@ export function ListRow({
         leading
       )}
       <View className="flex-1">
-        <View className="flex-row flex-wrap items-center gap-x-2">
+        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
           <Text
             variant="rowTitle"
             weight={leading ? "semibold" : "medium"}
