@@ -29,7 +29,11 @@ const { result } = concurrently(
       // Expo's keyboard shortcuts need the terminal.
       raw: true,
       // Expo then starts without a network or an account.
-      env: { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
+      env: {
+        EXPO_OFFLINE: "1",
+        EXPO_NO_TELEMETRY: "1",
+        EXPO_UNSTABLE_HEADLESS: "1",
+      },
     },
   ],
   { killOthersOn: ["failure", "success"] },

@@ -40,6 +40,20 @@ import te_cardapp from "./te/cardapp.json"
 import te_profiles from "./te/profiles.json"
 import te_enquiries from "./te/enquiries.json"
 import te_assistant from "./te/assistant.json"
+import bn_kit from "./bn/kit.json"
+import bn_sync from "./bn/sync.json"
+import bn_device from "./bn/device.json"
+import bn_cardapp from "./bn/cardapp.json"
+import bn_profiles from "./bn/profiles.json"
+import bn_enquiries from "./bn/enquiries.json"
+import bn_assistant from "./bn/assistant.json"
+import kn_kit from "./kn/kit.json"
+import kn_sync from "./kn/sync.json"
+import kn_device from "./kn/device.json"
+import kn_cardapp from "./kn/cardapp.json"
+import kn_profiles from "./kn/profiles.json"
+import kn_enquiries from "./kn/enquiries.json"
+import kn_assistant from "./kn/assistant.json"
 
 type Intersection<Parts> = Parts extends readonly [infer First, ...infer Rest]
   ? First & Intersection<Rest>
@@ -109,5 +123,23 @@ export const RESOURCES = {
     te_profiles,
     te_enquiries,
     te_assistant,
+  ]),
+  bn: mergeParts([
+    bn_kit,
+    bn_sync,
+    bn_device,
+    bn_cardapp,
+    bn_profiles,
+    bn_enquiries,
+    bn_assistant,
+  ]),
+  kn: mergeParts([
+    kn_kit,
+    kn_sync,
+    kn_device,
+    kn_cardapp,
+    kn_profiles,
+    kn_enquiries,
+    kn_assistant,
   ]),
 }

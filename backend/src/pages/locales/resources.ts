@@ -28,6 +28,16 @@ import te_account from "./te/account.json" with { type: "json" }
 import te_cards from "./te/cards.json" with { type: "json" }
 import te_enquiries from "./te/enquiries.json" with { type: "json" }
 import te_profiles from "./te/profiles.json" with { type: "json" }
+import bn_common from "./bn/common.json" with { type: "json" }
+import bn_account from "./bn/account.json" with { type: "json" }
+import bn_cards from "./bn/cards.json" with { type: "json" }
+import bn_enquiries from "./bn/enquiries.json" with { type: "json" }
+import bn_profiles from "./bn/profiles.json" with { type: "json" }
+import kn_common from "./kn/common.json" with { type: "json" }
+import kn_account from "./kn/account.json" with { type: "json" }
+import kn_cards from "./kn/cards.json" with { type: "json" }
+import kn_enquiries from "./kn/enquiries.json" with { type: "json" }
+import kn_profiles from "./kn/profiles.json" with { type: "json" }
 
 export const resources = {
   en: {
@@ -82,6 +92,24 @@ export const resources = {
       ...te_cards,
       ...te_enquiries,
       ...te_profiles,
+    },
+  },
+  bn: {
+    translation: {
+      ...bn_common,
+      ...bn_account,
+      ...bn_cards,
+      ...bn_enquiries,
+      ...bn_profiles,
+    },
+  },
+  kn: {
+    translation: {
+      ...kn_common,
+      ...kn_account,
+      ...kn_cards,
+      ...kn_enquiries,
+      ...kn_profiles,
     },
   },
 }
