@@ -15,7 +15,7 @@ test("home", async ({ app, page, t, capture }) => {
 
 test("home with no cards", async ({ app, page, t, capture }) => {
   await app.signIn("empty")
-  await page.getByText(t("home.membership.none")).waitFor()
+  await page.getByText(t("home.membership.learnMore")).waitFor()
   await capture("home-empty")
 
   await app.open("/insights")
@@ -37,7 +37,7 @@ test("home and insights while loading", async ({
   await capture("home-loading")
 
   await app.open("/insights")
-  await page.getByText(t("insights.views.day")).waitFor()
+  await page.getByRole("tab", { name: t("insights.views.day") }).waitFor()
   await capture("insights-loading")
 })
 
@@ -59,7 +59,7 @@ test("home and insights after a failed request", async ({
   await capture("home-error")
 
   await app.pressButton(t("insights.title"))
-  await page.getByText(t("common.loadFailed")).waitFor()
+  await page.getByRole("heading", { name: t("common.loadFailed") }).waitFor()
   await capture("insights-error")
 })
 

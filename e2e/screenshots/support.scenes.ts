@@ -72,7 +72,32 @@ test("first support request", async ({ app, page, t, capture }) => {
   await app.pressButton(t("support.form.submit"))
   await page.getByText(t("support.thread.waiting")).waitFor()
   await capture("support-thread-new")
+
+  await app.pressButton(t("support.thread.screenshot"))
+  await capture("support-screenshot")
 })
+
+for (const name of ["support", "orders"]) {
+  test(`${name} while loading and after a failed request`, async ({
+    app,
+    backend,
+    page,
+    t,
+    capture,
+  }) => {
+    const heldRoutes = []
+    await page.route(`${backend.url}/${name}`, (route) =>
+      heldRoutes.push(route),
+    )
+    await app.signIn("cafe", `/${name}`)
+    await page.getByLabel(t("common.loading")).last().waitFor()
+    await capture(`${name}-loading`)
+
+    await Promise.all(heldRoutes.map((route) => route.abort()))
+    await page.getByRole("button", { name: t("common.retry") }).waitFor()
+    await capture(`${name}-error`)
+  })
+}
 
 test("orders", async ({ app, page, backend, t, capture }) => {
   await app.signIn("cafe", "/orders")
@@ -84,6 +109,10 @@ test("orders", async ({ app, page, backend, t, capture }) => {
   await app.signIn("cafe", "/orders")
   await page.getByText(t("membership.renew")).waitFor()
   await capture("orders-membership-expiring")
+
+  await app.open("/")
+  await page.getByText(t("home.topCard")).scrollIntoViewIfNeeded()
+  await capture("home-membership-expiring")
 })
 
 test("no orders", async ({ app, page, t, capture }) => {

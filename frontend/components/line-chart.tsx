@@ -57,7 +57,7 @@ export function LineChart({
             width={width}
             height={height}
             initialSpacing={EDGE_SPACING}
-            endSpacing={0}
+            endSpacing={EDGE_SPACING}
             spacing={(width - 2 * EDGE_SPACING) / Math.max(1, lastIndex)}
             overflowBottom={EDGE_SPACING}
             areaChart

@@ -1,3 +1,4 @@
+import type { PropsWithChildren } from "react"
 import { useTranslation } from "react-i18next"
 import { StyleSheet, View } from "react-native"
 import Animated, { useReducedMotion } from "react-native-reanimated"
@@ -33,13 +34,27 @@ export function Skeleton({ className }: SkeletonProps) {
   )
 }
 
-type ListSkeletonProps = { rowCount?: number }
-
-export function ListSkeleton({ rowCount = 5 }: ListSkeletonProps) {
+/** Stacks skeletons, and reads as "Loading" to a screen reader. */
+export function SkeletonGroup({ children }: PropsWithChildren) {
   const { t } = useTranslation()
 
   return (
-    <View accessible role="progressbar" aria-label={t("common.loading")}>
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t("common.loading")}
+      className="gap-3"
+    >
+      {children}
+    </View>
+  )
+}
+
+type ListSkeletonProps = { rowCount?: number }
+
+export function ListSkeleton({ rowCount = 5 }: ListSkeletonProps) {
+  return (
+    <SkeletonGroup>
       <ListGroup>
         {Array.from({ length: rowCount }, (_, index) => (
           <View key={index} className="flex-row items-center gap-3 px-4 py-3">
@@ -51,6 +66,6 @@ export function ListSkeleton({ rowCount = 5 }: ListSkeletonProps) {
           </View>
         ))}
       </ListGroup>
-    </View>
+    </SkeletonGroup>
   )
 }

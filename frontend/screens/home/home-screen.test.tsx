@@ -49,6 +49,8 @@ function buildProfile(id, isLive) {
 }
 
 describe("taps", () => {
+  afterEach(() => jest.useRealTimers())
+
   it("shows today's count and the week's total", async () => {
     await renderHome()
 
@@ -65,13 +67,24 @@ describe("taps", () => {
     ).toBeOnTheScreen()
   })
 
-  it("dates figures from an earlier day instead of calling them today's", async () => {
-    await renderHome({
-      "GET /insights": buildInsights({ from: "2026-01-02", to: "2026-01-08" }),
-    })
+  it.each([
+    ["2027-01-11T18:29:00Z", "Taps today"],
+    ["2027-01-11T18:30:00Z", "Taps on 11 Jan"],
+  ])(
+    "at %s labels the figure of 11 January IST %s",
+    async (now, expectedLabel) => {
+      jest.useFakeTimers({ now: new Date(now), advanceTimers: true })
 
-    expect(await screen.findByText("Taps on 8 Jan")).toBeOnTheScreen()
-  })
+      await renderHome({
+        "GET /insights": buildInsights({
+          from: "2027-01-05",
+          to: "2027-01-11",
+        }),
+      })
+
+      expect(await screen.findByText(expectedLabel)).toBeOnTheScreen()
+    },
+  )
 
   it("shows the most tapped card with its destination", async () => {
     await renderHome()

@@ -1,21 +1,13 @@
-import { useTranslation } from "react-i18next"
 import { View } from "react-native"
-import { Skeleton } from "@/components/skeleton"
+import { Skeleton, SkeletonGroup } from "@/components/skeleton"
 
 export function TapSummarySkeleton() {
   return <Skeleton className="h-[216px] rounded-[20px]" />
 }
 
 export function HomeSkeleton() {
-  const { t } = useTranslation()
-
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t("common.loading")}
-      className="gap-3"
-    >
+    <SkeletonGroup>
       <TapSummarySkeleton />
       <View className="flex-row justify-around pb-6">
         {[0, 1, 2, 3].map((index) => (
@@ -27,6 +19,6 @@ export function HomeSkeleton() {
         <Skeleton className="h-28 flex-1 rounded-card" />
       </View>
       <Skeleton className="mt-11 h-[68px] rounded-card" />
-    </View>
+    </SkeletonGroup>
   )
 }

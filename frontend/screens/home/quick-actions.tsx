@@ -92,10 +92,11 @@ type QuickActionProps = {
 
 function QuickAction({ icon, label, onPress }: QuickActionProps) {
   return (
-    <Touchable onPress={onPress} className="flex-1 items-center gap-1">
+    <Touchable onPress={onPress} className="shrink grow items-center gap-1">
+      {/* The margins keep the columns equal until a label needs more width. */}
       <Surface
         isPadded={false}
-        className="h-[52px] w-[52px] items-center justify-center"
+        className="mx-2 h-[52px] w-[52px] items-center justify-center"
       >
         <Icon name={icon} size={24} color="accent" />
       </Surface>

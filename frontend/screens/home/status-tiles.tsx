@@ -6,6 +6,7 @@ import { IconCircle } from "@/components/icon-circle"
 import { Skeleton } from "@/components/skeleton"
 import { Surface } from "@/components/surface"
 import { Text } from "@/components/text"
+import { TileRow } from "@/components/tile-row"
 import { useFormatters } from "@/lib/use-formatters"
 import type { Schemas } from "@/services/api/client"
 import { useEnquirySummary } from "@/services/api/enquiries"
@@ -15,10 +16,10 @@ type StatusTilesProps = { now: Date }
 
 export function StatusTiles({ now }: StatusTilesProps) {
   return (
-    <View className="flex-row gap-3">
+    <TileRow>
       <EnquiriesTile now={now} />
       <MembershipTile />
-    </View>
+    </TileRow>
   )
 }
 
@@ -79,6 +80,7 @@ function MembershipTile() {
         membership.state === "expired"
           ? t("membership.endedOn", { date })
           : t("membership.until", { date }),
+      isWarning: membership.state !== "active",
     }
   }
 
@@ -93,7 +95,7 @@ function MembershipTile() {
   )
 }
 
-type Status = { value: string; detail: string }
+type Status = { value: string; detail: string; isWarning?: boolean }
 
 type StatusTileProps = {
   icon: IconName
@@ -113,11 +115,7 @@ function StatusTile({
   const { t } = useTranslation()
 
   return (
-    <Surface
-      onPress={onPress}
-      isPadded={false}
-      className="min-h-28 flex-1 p-3.5"
-    >
+    <Surface onPress={onPress} isPadded={false} className="min-h-28 grow p-3.5">
       <View className="mb-1.5 flex-row items-center gap-2">
         <IconCircle icon={icon} size={30} />
         <Text variant="secondary" className="flex-1">
@@ -126,7 +124,11 @@ function StatusTile({
       </View>
       {status && (
         <>
-          <Text variant="screenTitle" weight="bold">
+          <Text
+            variant="screenTitle"
+            weight="bold"
+            color={status.isWarning ? "danger" : "text"}
+          >
             {status.value}
           </Text>
           <Text variant="secondary">{status.detail}</Text>

@@ -1,7 +1,9 @@
 import { useTranslation } from "react-i18next"
-import { View } from "react-native"
+import { useWindowDimensions, View } from "react-native"
 import { Text } from "@/components/text"
 import { formatNumber } from "@/lib/format-number"
+
+const MAX_LABEL_FONT_SCALE = 1.3
 
 type BarProps = { count: number; maxCount: number }
 
@@ -20,12 +22,14 @@ export function Bar({ count, maxCount }: BarProps) {
 
 type BarListProps = {
   rows: { label: string; count: number }[]
-  /** A width class, so that every bar starts at the same place. */
-  labelClassName: string
+  /** In points at the default font size, so that the bars align. */
+  labelWidth: number
 }
 
-export function BarList({ rows, labelClassName }: BarListProps) {
+export function BarList({ rows, labelWidth }: BarListProps) {
   const { t } = useTranslation()
+  const { fontScale } = useWindowDimensions()
+  const labelScale = Math.min(fontScale, MAX_LABEL_FONT_SCALE)
   const maxCount = Math.max(...rows.map((row) => row.count))
 
   return (
@@ -38,7 +42,12 @@ export function BarList({ rows, labelClassName }: BarListProps) {
           aria-label={t("insights.labelledTaps", { label, count })}
           className="min-h-[34px] flex-row items-center gap-2"
         >
-          <Text variant="secondary" isTabular className={labelClassName}>
+          <Text
+            variant="secondary"
+            isTabular
+            maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+            style={{ width: labelWidth * labelScale }}
+          >
             {label}
           </Text>
           <View className="flex-1">

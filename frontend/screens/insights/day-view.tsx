@@ -38,7 +38,7 @@ export function DayView({ totals: { total, nfcTotal, byDay } }: DayViewProps) {
       </Panel>
       <Panel title={t("insights.eachDay")} note={t("insights.indiaTime")}>
         <BarList
-          labelClassName="w-[34%]"
+          labelWidth={100}
           rows={byDay
             .map((day) => ({
               label: formatWeekdayDate(day.date),

@@ -43,7 +43,7 @@ export function HourView({ totals: { total, byHour } }: HourViewProps) {
         }}
       />
       <Panel title={t("insights.tapsByHour")} note={t("insights.indiaTime")}>
-        <BarList labelClassName="w-[15%]" rows={rows} />
+        <BarList labelWidth={44} rows={rows} />
         {rows.length < allRows.length && (
           <Button
             variant="text"

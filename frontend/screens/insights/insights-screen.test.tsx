@@ -41,6 +41,18 @@ describe("by day", () => {
     expect(await screen.findAllByLabelText(/: 0 taps$/)).toHaveLength(6)
   })
 
+  it("lists taps under their IST date", async () => {
+    await renderInsights({
+      from: "2027-01-05",
+      to: "2027-01-11",
+      items: [buildTapDaily("card-1", "2027-01-11", { 0: 5 })],
+    })
+
+    expect(
+      await screen.findByLabelText("Mon, 11 Jan: 5 taps"),
+    ).toBeOnTheScreen()
+  })
+
   it.each([30, 90])("lists every day of the %i day range", async (dayCount) => {
     await renderInsights()
 

@@ -7,7 +7,7 @@ import { IconButton } from "@/components/icon-button"
 import { QueryState } from "@/components/query-state"
 import { Screen } from "@/components/screen"
 import { SegmentedControl } from "@/components/segmented-control"
-import { Skeleton } from "@/components/skeleton"
+import { Skeleton, SkeletonGroup } from "@/components/skeleton"
 import { useExport } from "@/components/use-export"
 import { sumTaps } from "@/lib/tap-totals"
 import type { ScreenProps } from "@/navigation/route-params"
@@ -87,21 +87,14 @@ export function InsightsScreen({ navigation }: ScreenProps<"Insights">) {
 }
 
 function InsightsSkeleton() {
-  const { t } = useTranslation()
-
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t("common.loading")}
-      className="gap-3"
-    >
+    <SkeletonGroup>
       <View className="flex-row gap-3">
         <Skeleton className="h-20 flex-1 rounded-card" />
         <Skeleton className="h-20 flex-1 rounded-card" />
       </View>
       <Skeleton className="h-60 rounded-card" />
       <Skeleton className="h-44 rounded-card" />
-    </View>
+    </SkeletonGroup>
   )
 }

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { Surface } from "@/components/surface"
 import { Text } from "@/components/text"
+import { TileRow } from "@/components/tile-row"
 import { formatNumber } from "@/lib/format-number"
 
 type Figure = { label: string; value: string }
@@ -17,9 +18,9 @@ export function KeyFigures({ total, highlight }: KeyFiguresProps) {
   ]
 
   return (
-    <View className="flex-row gap-3">
+    <TileRow>
       {figures.map(({ label, value }) => (
-        <Surface key={label} className="flex-1">
+        <Surface key={label} className="grow">
           <View accessible role="group" aria-label={`${label}: ${value}`}>
             <Text variant="secondary">{label}</Text>
             <Text variant="heading" isTabular>
@@ -28,6 +29,6 @@ export function KeyFigures({ total, highlight }: KeyFiguresProps) {
           </View>
         </Surface>
       ))}
-    </View>
+    </TileRow>
   )
 }

@@ -5,7 +5,7 @@ import { EmptyState } from "@/components/empty-state"
 import { QueryState } from "@/components/query-state"
 import { Screen } from "@/components/screen"
 import { SectionHeader } from "@/components/section-header"
-import { Skeleton } from "@/components/skeleton"
+import { Skeleton, SkeletonGroup } from "@/components/skeleton"
 import type { ScreenProps } from "@/navigation/route-params"
 import { useMembership } from "@/services/api/membership"
 import { useOrders, type Order } from "@/services/api/orders"
@@ -14,11 +14,11 @@ import { OrderCard } from "./order-card"
 
 function OrdersSkeleton() {
   return (
-    <>
+    <SkeletonGroup>
       <Skeleton className="h-36 rounded-card" />
       <Skeleton className="mt-2 h-6 w-32 rounded-control" />
       <Skeleton className="h-80 rounded-card" />
-    </>
+    </SkeletonGroup>
   )
 }
 

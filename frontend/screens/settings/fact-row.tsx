@@ -13,14 +13,14 @@ type FactRowProps = {
 /** A titled paragraph in a ListGroup. */
 export function FactRow({ icon, title, text, isDestructive }: FactRowProps) {
   return (
-    <View className="flex-row gap-3 p-4">
-      <IconCircle icon={icon} isDestructive={isDestructive} />
-      <View className="flex-1 gap-0.5">
-        <Text role="heading" variant="rowTitle">
+    <View className="gap-2 p-4">
+      <View className="flex-row items-center gap-3">
+        <IconCircle icon={icon} isDestructive={isDestructive} />
+        <Text role="heading" variant="rowTitle" className="flex-1">
           {title}
         </Text>
-        <Text color="text-muted">{text}</Text>
       </View>
+      <Text color="text-muted">{text}</Text>
     </View>
   )
 }

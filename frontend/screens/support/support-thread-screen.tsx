@@ -4,7 +4,7 @@ import { ScrollView } from "react-native"
 import { EmptyState } from "@/components/empty-state"
 import { QueryState } from "@/components/query-state"
 import { Screen } from "@/components/screen"
-import { Skeleton } from "@/components/skeleton"
+import { Skeleton, SkeletonGroup } from "@/components/skeleton"
 import { useRefreshControl } from "@/components/use-refresh-control"
 import type { ScreenProps } from "@/navigation/route-params"
 import { useIsOffline } from "@/services/api/data-context"
@@ -20,11 +20,11 @@ const POLL_INTERVAL_MS = 20_000
 
 function ThreadSkeleton() {
   return (
-    <>
+    <SkeletonGroup>
       <Skeleton className="h-20 rounded-card" />
       <Skeleton className="h-24 w-4/5 self-end rounded-card" />
       <Skeleton className="h-28 w-4/5 rounded-card" />
-    </>
+    </SkeletonGroup>
   )
 }
 
@@ -70,6 +70,8 @@ export function SupportThreadScreen({ route }: ScreenProps<"SupportThread">) {
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="grow gap-3 p-4"
         onContentSizeChange={scrollToNewReply}
+        // Keeps the last reply in view when the keyboard shortens the list.
+        onLayout={() => replyCount > 0 && scrollRef.current?.scrollToEnd()}
       >
         {isMissing ? (
           <EmptyState
