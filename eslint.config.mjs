@@ -70,6 +70,50 @@ export default defineConfig([
     },
   },
 
+  // Jest and Chromium have these, and Hermes on the phone does not.
+  {
+    files: ["frontend/**/*.{ts,tsx}", "backend/src/rules/**"],
+    ignores: [...TEST_FILES, "frontend/dev/**", "frontend/benchmarks/**"],
+    rules: {
+      "no-restricted-globals": [
+        "error",
+        "Buffer",
+        "crypto",
+        "document",
+        "localStorage",
+        "location",
+        "navigator",
+        "window",
+      ],
+      "no-restricted-properties": [
+        "error",
+        ...["fromAsync", "groupBy", "throwIfAborted", "toSorted"].map(
+          (property) => ({ property }),
+        ),
+        ...[
+          "DisplayNames",
+          "ListFormat",
+          "Locale",
+          "RelativeTimeFormat",
+          "Segmenter",
+        ].map((property) => ({ object: "Intl", property })),
+        { object: "Response", property: "json" },
+      ],
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector: "Literal[regex.flags=/v/]",
+          message: "Hermes lacks the v flag.",
+        },
+        {
+          selector:
+            "NewExpression[callee.name='TextDecoder'][arguments.length>0]",
+          message: "Expo's TextDecoder reads only UTF-8.",
+        },
+      ],
+    },
+  },
+
   restrictImports(["frontend/*.{ts,tsx}"]),
   restrictImports(["frontend/*/**"], ["backend"]),
   restrictImports(
