@@ -23,4 +23,12 @@ CREATE INDEX ON enquiries (profile_id, phone, created_at);
 CREATE INDEX ON enquiries (owner_id) WHERE read_at IS NULL;
 CREATE INDEX ON enquiries (created_at)
   WHERE read_at IS NULL AND sms_sent_at IS NULL;
-CREATE INDEX ON enquiries (owner_id, sms_sent_at) WHERE sms_sent_at IS NOT NULL;
+
+-- The unread-enquiry SMS attempts on an owner's latest IST date with one. A
+-- failed attempt counts, because the gateway may have delivered the SMS.
+CREATE TABLE unread_sms_attempts (
+  owner_id uuid PRIMARY KEY REFERENCES users ON DELETE CASCADE,
+  date date NOT NULL,
+  attempt_count integer NOT NULL,
+  retry_at timestamptz(3)
+);

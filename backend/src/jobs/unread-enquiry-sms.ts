@@ -1,16 +1,18 @@
+import { addMinutes } from "date-fns/addMinutes"
 import { subHours } from "date-fns/subHours"
 import { subMinutes } from "date-fns/subMinutes"
 import type { Dependencies } from "../dependencies.ts"
 import { withTransaction } from "../lib/database.ts"
 import {
   claimUnreadAlerts,
-  releaseUnreadAlert,
+  postponeUnreadAlert,
 } from "../repositories/enquiry-alerts.repository.ts"
 import { UNREAD_SMS_DELAY_MINUTES } from "../rules/enquiry-limits.ts"
 import { toIndiaTime } from "../rules/india-time.ts"
 
 const QUIET_PERIOD_START_HOUR = 21
 const QUIET_PERIOD_END_HOUR = 8
+const RETRY_DELAY_MINUTES = 30
 
 // Longer than the daily limit and the quiet period can postpone an SMS.
 const MAX_ENQUIRY_AGE_HOURS = 48
@@ -34,16 +36,19 @@ export async function sendUnreadEnquirySms({
     claimUnreadAlerts(transaction, period, now),
   )
 
-  for (const { ownerId, phone, count } of alerts) {
+  for (const { ownerId, phone, unreadCount } of alerts) {
     try {
       await smsGateway.send({
         phone,
         template: "unread_enquiry",
-        variables: { count: String(count) },
+        variables: { count: String(unreadCount) },
       })
     } catch (error) {
       logger.error({ err: error, ownerId }, "unread enquiry SMS failed")
-      await releaseUnreadAlert(pool, ownerId, now)
+      await postponeUnreadAlert(pool, ownerId, {
+        claimedAt: now,
+        retryAt: addMinutes(now, RETRY_DELAY_MINUTES),
+      })
     }
   }
 }

@@ -1,8 +1,8 @@
 import type { Queryable } from "../lib/database.ts"
 import { MAX_UNREAD_SMS_PER_DAY } from "../rules/enquiry-limits.ts"
-import { INDIA_TIME_ZONE } from "../rules/india-time.ts"
+import { toIndiaTime } from "../rules/india-time.ts"
 
-type UnreadAlert = { ownerId: string; phone: string; count: number }
+type UnreadAlert = { ownerId: string; phone: string; unreadCount: number }
 
 /**
  * Marks the unread enquiries received in `period` as covered by an SMS sent
@@ -26,31 +26,46 @@ export async function claimUnreadAlerts(
          AND enquiries.created_at BETWEEN $1 AND $2
          AND users.deletion_requested_at IS NULL
          AND (users.notif_prefs ->> 'newEnquiry')::boolean
-         AND $5 > (
-           SELECT count(DISTINCT sms_sent_at) FROM enquiries AS alerted
-           WHERE alerted.owner_id = users.id
-             AND alerted.sms_sent_at >= date_trunc('day', $3::timestamptz, $4)
+         AND NOT EXISTS (
+           SELECT FROM unread_sms_attempts
+           WHERE owner_id = users.id AND date = $4
+             AND (attempt_count >= $5 OR retry_at > $3)
          )
        RETURNING users.id, users.phone
+     ), counted AS (
+       INSERT INTO unread_sms_attempts AS attempts (owner_id, date, attempt_count)
+       SELECT DISTINCT id, $4::date, 1 FROM claimed
+       ON CONFLICT (owner_id) DO UPDATE SET date = $4, attempt_count =
+         CASE WHEN attempts.date = $4 THEN attempts.attempt_count + 1 ELSE 1 END
      )
      SELECT id AS "ownerId", phone, (
        SELECT count(*) FROM enquiries
        WHERE owner_id = claimed.id AND read_at IS NULL
-     ) AS count
+     ) AS "unreadCount"
      FROM claimed GROUP BY id, phone`,
-    [period.from, period.to, now, INDIA_TIME_ZONE, MAX_UNREAD_SMS_PER_DAY],
+    [
+      period.from,
+      period.to,
+      now,
+      toIndiaTime(now).date,
+      MAX_UNREAD_SMS_PER_DAY,
+    ],
   )
   return rows
 }
 
-export async function releaseUnreadAlert(
+/** Makes the enquiries claimed at `claimedAt` due again at `retryAt`. */
+export async function postponeUnreadAlert(
   database: Queryable,
   ownerId: string,
-  claimedAt: Date,
+  { claimedAt, retryAt }: { claimedAt: Date; retryAt: Date },
 ): Promise<void> {
   await database.query(
-    `UPDATE enquiries SET sms_sent_at = NULL
-     WHERE owner_id = $1 AND sms_sent_at = $2`,
-    [ownerId, claimedAt],
+    `WITH released AS (
+       UPDATE enquiries SET sms_sent_at = NULL
+       WHERE owner_id = $1 AND sms_sent_at = $2
+     )
+     UPDATE unread_sms_attempts SET retry_at = $3 WHERE owner_id = $1`,
+    [ownerId, claimedAt, retryAt],
   )
 }
