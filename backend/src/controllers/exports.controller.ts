@@ -4,28 +4,29 @@ import { serializeCsv, type CsvColumns } from "../lib/csv.ts"
 import { iterateBatches } from "../lib/pagination.ts"
 import type { OwnerContext } from "../lib/route.ts"
 import { serializeVCard } from "../lib/vcard.ts"
-import { listEnquiries } from "../repositories/enquiries.repository.ts"
 import {
   listContactsForExport,
+  listEnquiriesForExport,
   listTapsForExport,
   type ExportedContact,
+  type ExportedEnquiry,
   type ExportedTap,
 } from "../repositories/exports.repository.ts"
+import { formatContactPhone } from "../rules/contact-fields.ts"
 import { formatPhoneNumber } from "../rules/phone-number.ts"
-import type { Enquiry } from "../schemas/enquiries.schemas.ts"
 
 const BATCH_SIZE = 1000
 
 const TAP_COLUMNS: CsvColumns<ExportedTap> = {
-  "Time (IST)": (tap) => new Date(tap.at),
+  "Time (IST)": (tap) => tap.indiaTime,
   Card: (tap) => tap.cardName,
   Source: (tap) => tap.source,
   Destination: (tap) => tap.destType,
   Device: (tap) => tap.userAgentClass,
 }
 
-const ENQUIRY_COLUMNS: CsvColumns<Enquiry> = {
-  "Received (IST)": (enquiry) => new Date(enquiry.createdAt),
+const ENQUIRY_COLUMNS: CsvColumns<ExportedEnquiry> = {
+  "Received (IST)": (enquiry) => enquiry.indiaTime,
   Name: (enquiry) => enquiry.name,
   Phone: (enquiry) => formatPhoneNumber(enquiry.phone),
   Message: (enquiry) => enquiry.message,
@@ -37,10 +38,10 @@ const ENQUIRY_COLUMNS: CsvColumns<Enquiry> = {
 const CONTACT_COLUMNS: CsvColumns<ExportedContact> = {
   Name: (contact) => contact.name,
   Company: (contact) => contact.company,
-  Phone: (contact) => formatPhoneNumber(contact.phone),
+  Phone: (contact) => formatContactPhone(contact.phone),
   Email: (contact) => contact.email,
   Notes: (contact) => contact.notes,
-  "Added (IST)": (contact) => new Date(contact.createdAt),
+  "Added (IST)": (contact) => contact.indiaTime,
 }
 
 /** A failure destroys the connection, so a partial file never looks whole. */
@@ -87,9 +88,9 @@ export function exportTapsCsv({ database, user, response }: OwnerContext) {
 }
 
 export function exportEnquiriesCsv({ database, user, response }: OwnerContext) {
-  const batches = iterateBatches<Enquiry>((lastEnquiry) =>
-    listEnquiries(database, user.id, {
-      cursor: lastEnquiry?.id,
+  const batches = iterateBatches<ExportedEnquiry>((lastEnquiry) =>
+    listEnquiriesForExport(database, user.id, {
+      lastEnquiry,
       limit: BATCH_SIZE,
     }),
   )

@@ -1,35 +1,31 @@
 import { stringify } from "csv-stringify/sync"
-import { toIndiaTime } from "../rules/india-time.ts"
-
-export type CsvCell = string | Date
 
 /** Maps each column's heading to the function that reads it from a row. */
-export type CsvColumns<Row> = Record<string, (row: Row) => CsvCell>
+export type CsvColumns<Row> = Record<string, (row: Row) => string>
 
-const FORMULA_PATTERN = /^\s*[=+\-@＝＋－＠]/
-// A spreadsheet reads 020 as 20, 1/2 as a date and 12E3 as 12000.
-const NUMBER_LIKE_PATTERN = /^[\d(.][\d.,:/%()eE+-]*$/
+const FORMULA_OR_BOOLEAN_PATTERN = /^\s*[=+\-@＝＋－＠]|^(?:true|false)$/i
+// A timestamp, or a phone number in spaced groups, displays as it is written.
+const DISPLAYED_AS_IS_PATTERN = /^\d{4}-\d\d-\d\d \d\d:\d\d:\d\d$|^\d+( \d+)+$/
+const DATE_OR_NUMBER_WORD_PATTERN =
+  /[ap]m|(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*|(?<=\d)e/gi
+const NUMERIC_TEXT_PATTERN = /^[\d\s\p{Sc}.,:/%()+-]+$/u
 
 // Any leading character makes a cell plain text. Excel displays the usual
 // apostrophe in a CSV file, and some importers trim a tab.
 const ZERO_WIDTH_SPACE = "\u200B"
 
+/** A spreadsheet converts 020, 1/2, 12E3, ₹500, "10 am" and "5 Jan". */
+function resemblesDateOrNumber(text: string): boolean {
+  if (!/\d/.test(text) || DISPLAYED_AS_IS_PATTERN.test(text)) return false
+  return NUMERIC_TEXT_PATTERN.test(
+    text.replace(DATE_OR_NUMBER_WORD_PATTERN, ""),
+  )
+}
+
 function escapeText(text: string): string {
-  return FORMULA_PATTERN.test(text) || NUMBER_LIKE_PATTERN.test(text)
+  return FORMULA_OR_BOOLEAN_PATTERN.test(text) || resemblesDateOrNumber(text)
     ? ZERO_WIDTH_SPACE + text
     : text
-}
-
-function formatIndiaDateTime(instant: Date): string {
-  const { date, hour, minute } = toIndiaTime(instant)
-  const time = [hour, minute, instant.getUTCSeconds()]
-    .map((part) => String(part).padStart(2, "0"))
-    .join(":")
-  return `${date} ${time}`
-}
-
-function formatCell(cell: CsvCell): string {
-  return cell instanceof Date ? formatIndiaDateTime(cell) : escapeText(cell)
 }
 
 /** Yields a CSV file in chunks. Its BOM makes Excel read it as UTF-8. */
@@ -43,7 +39,7 @@ export async function* serializeCsv<Row>(
   yield stringify([Object.keys(columns)], { ...options, bom: true })
   for await (const rows of batches) {
     const records = rows.map((row) =>
-      cellReaders.map((readCell) => formatCell(readCell(row))),
+      cellReaders.map((readCell) => escapeText(readCell(row))),
     )
     yield stringify(records, options)
   }

@@ -49,6 +49,10 @@ describe("CSV files", () => {
     "007",
     "1/2",
     "12E3",
+    "₹500",
+    "10:30 pm",
+    "5 Jan",
+    "TRUE",
   ])("keep %s as text with an invisible prefix", async (message) => {
     await createEnquiry(server, owner, { message })
 
@@ -168,6 +172,14 @@ describe("contact exports", () => {
     expect(await downloadCsv("contacts")).toMatchObject([
       { Name: "amit" },
       { Name: "Zoya" },
+    ])
+  })
+
+  it("show a landline number as it is dialled", async () => {
+    await createContact({ phone: "+91 20 2553 1234" })
+
+    expect(await downloadCsv("contacts")).toMatchObject([
+      { Phone: "020 2553 1234" },
     ])
   })
 
