@@ -6,7 +6,11 @@ import { withTransaction } from "../lib/database.ts"
 import { issueCards } from "../repositories/card-ownership.repository.ts"
 import { buildCardLink } from "../rules/card-code.ts"
 import { cardKindSchema, type CardKind } from "../schemas/cards.schemas.ts"
-import { parseCount, parsePhoneNumber } from "./argument-parsers.ts"
+import {
+  createChoiceParser,
+  parseCount,
+  parsePhoneNumber,
+} from "./argument-parsers.ts"
 import { OperatorError, type CliContext } from "./cli-context.ts"
 import { renderQrSheet } from "./qr-sheet.tsx"
 
@@ -63,6 +67,7 @@ export function addIssueCommands(program: Command, context: CliContext): void {
     .addOption(
       new Option("--kind <kind>", "what the codes are printed on")
         .choices(cardKindSchema.options)
+        .argParser(createChoiceParser(cardKindSchema.options))
         .makeOptionMandatory(),
     )
     .requiredOption("--count <count>", "how many cards", (input) =>

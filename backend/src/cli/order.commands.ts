@@ -16,6 +16,7 @@ import {
 } from "../rules/orders.ts"
 import type { Order } from "../schemas/orders.schemas.ts"
 import {
+  createChoiceParser,
   createTextParser,
   parseCount,
   parseRecordNumber,
@@ -32,18 +33,24 @@ import { OWNER_ARGUMENT_HELP, resolveOwner } from "./resolve-owner.ts"
 const MAX_QUANTITY = 10_000
 const NOTE_MAX_LENGTH = 200
 
-function appendItem(input: string, items: Order["items"] = []) {
-  const [, name = "", quantity = ""] = /^(\w+)\s*[=:]\s*(.+)$/.exec(input) ?? []
-  const sku = PRODUCT_SKUS.find((sku) => sku === name.toLowerCase())
-  if (!sku) {
-    throw new InvalidArgumentError(
-      `Expected <sku>=<quantity>, where sku is one of ${PRODUCT_SKUS.join(", ")}.`,
-    )
+const parseSku = createChoiceParser(PRODUCT_SKUS)
+const parseStatus = createChoiceParser(ORDER_STATUSES)
+
+function appendItem(items: Order["items"], input: string) {
+  const [, name, quantity] = /^(.+)[=:](.+)$/.exec(input) ?? []
+  if (!name || !quantity) {
+    throw new InvalidArgumentError("Expected <sku>=<quantity>.")
   }
+  const sku = parseSku(name)
   if (items.some((item) => item.sku === sku)) {
     throw new InvalidArgumentError(`The order already has ${sku}.`)
   }
   return [...items, { sku, qty: parseCount(quantity, MAX_QUANTITY) }]
+}
+
+/** Reads one `--item` value, which may list several items with commas. */
+function parseItems(input: string, previousItems: Order["items"] = []) {
+  return input.replace(/,\s*$/, "").split(",").reduce(appendItem, previousItems)
 }
 
 function notifyOwner(
@@ -106,6 +113,8 @@ async function advanceOrder(
 async function listOrders({ pool, print }: CliContext, status?: OrderStatus) {
   const statuses = status ? [status] : ORDER_STATUSES.filter(isOrderInProgress)
   const orders = await listOrdersByStatus(pool, statuses)
+  if (orders.length === 0)
+    return print(`No order is ${status ?? "in progress"}.`)
   print(
     formatRows([
       ["Number", "Status", "Since", "Owner", "Items"],
@@ -128,7 +137,7 @@ export function addOrderCommands(program: Command, context: CliContext): void {
     .requiredOption(
       "--item <sku=quantity...>",
       `sku is one of ${PRODUCT_SKUS.join(", ")}`,
-      appendItem,
+      parseItems,
     )
     .action((owner: string, { item }: { item: Order["items"] }) =>
       createOrder(context, owner, item),
@@ -138,14 +147,14 @@ export function addOrderCommands(program: Command, context: CliContext): void {
     .description("move an order forwards, or cancel it")
     .argument("<number>", "the order's number", parseRecordNumber)
     .addArgument(
-      new Argument("[status]", "by default the next one").choices(
-        ORDER_STATUSES,
-      ),
+      new Argument("[status]", "by default the next one")
+        .choices(ORDER_STATUSES)
+        .argParser(parseStatus),
     )
     .option(
       "--note <text>",
       "shown to the owner, such as a tracking number",
-      createTextParser(NOTE_MAX_LENGTH),
+      createTextParser({ maxLength: NOTE_MAX_LENGTH }),
     )
     .action(
       (
@@ -158,9 +167,9 @@ export function addOrderCommands(program: Command, context: CliContext): void {
     .command("list-orders")
     .description("list the orders in progress")
     .addOption(
-      new Option("--status <status>", "list these instead").choices(
-        ORDER_STATUSES,
-      ),
+      new Option("--status <status>", "list these instead")
+        .choices(ORDER_STATUSES)
+        .argParser(parseStatus),
     )
     .action(({ status }: { status?: OrderStatus }) =>
       listOrders(context, status),

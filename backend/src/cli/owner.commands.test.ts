@@ -1,5 +1,6 @@
 import { beforeEach, describe, expect, it } from "vitest"
 import { createCard } from "../test/cards.factories.ts"
+import { createEnquiry, listItems } from "../test/enquiries.factories.ts"
 import {
   createOrder,
   listNotifications,
@@ -24,6 +25,20 @@ describe("show-owner", () => {
 
     expect(stdout).toMatch(/Cards \(1\)\n.*Front door/)
     expect(stdout).toMatch(/Orders \(1\)\n.*2 nfc_card/)
+  })
+
+  it("lists the cards that are reserved for the owner", async () => {
+    const batch = ["--kind", "QR standee", "--count", 2]
+    await runOperator(server, [
+      "issue-cards",
+      ...batch,
+      "--reserve",
+      owner.phone,
+    ])
+
+    const { stdout } = await runOperator(server, ["show-owner", owner.id])
+
+    expect(stdout).toMatch(/Reserved cards \(2\)\n.*qr_standee/)
   })
 
   it("finds an owner by email address in any letter case", async () => {
@@ -77,6 +92,43 @@ describe("set-membership", () => {
     const { stderr } = await setMembership(server, owner, date)
 
     expect(stderr).toContain("Expected a date such as")
+  })
+})
+
+describe("delete-enquiries", () => {
+  const CUSTOMER = { name: "Sana", phone: "91234 56789" }
+
+  const deleteEnquiries = () =>
+    runOperator(server, [
+      "delete-enquiries",
+      owner.id,
+      "--from",
+      CUSTOMER.phone,
+    ])
+
+  it("deletes only that customer's enquiries", async () => {
+    await createEnquiry(server, owner, CUSTOMER)
+    const { id } = await createEnquiry(server, owner)
+
+    await deleteEnquiries()
+
+    expect(await listItems(owner, "/enquiries")).toMatchObject([{ id }])
+  })
+
+  it("deletes the notifications that name the customer", async () => {
+    await createEnquiry(server, owner, CUSTOMER)
+
+    await deleteEnquiries()
+
+    expect(await listNotifications(owner)).toEqual([])
+  })
+
+  it("does not reach that customer's enquiries to another owner", async () => {
+    await createEnquiry(server, await server.signInOwner(), CUSTOMER)
+
+    const { stderr } = await deleteEnquiries()
+
+    expect(stderr).toBe("error: the owner has no enquiry from +919123456789")
   })
 })
 

@@ -7,12 +7,20 @@ import {
   upsertMembership,
 } from "../repositories/memberships.repository.ts"
 import { createNotifications } from "../repositories/notifications.repository.ts"
+import {
+  deleteCustomerEnquiries,
+  listReservedCards,
+} from "../repositories/operator.repository.ts"
 import { listOwnerOrders } from "../repositories/orders.repository.ts"
 import { findProfiles } from "../repositories/profiles.repository.ts"
 import { listOwnerSupportRequests } from "../repositories/support.repository.ts"
 import { formatCardCode } from "../rules/card-code.ts"
 import { getMembershipState } from "../rules/membership.ts"
-import { createTextParser, parseEndOfDay } from "./argument-parsers.ts"
+import {
+  createTextParser,
+  parseEndOfDay,
+  parsePhoneNumber,
+} from "./argument-parsers.ts"
 import { OperatorError, type CliContext } from "./cli-context.ts"
 import {
   formatOrderItems,
@@ -38,13 +46,15 @@ async function showOwner(
 ) {
   const now = clock.now()
   const owner = await resolveOwner(pool, identifier)
-  const [membership, cards, profiles, orders, requests] = await Promise.all([
-    findMembership(pool, owner.id),
-    listCards(pool, owner.id, now),
-    findProfiles(pool, owner.id),
-    listOwnerOrders(pool, owner.id),
-    listOwnerSupportRequests(pool, owner.id),
-  ])
+  const [membership, cards, reservedCards, profiles, orders, requests] =
+    await Promise.all([
+      findMembership(pool, owner.id),
+      listCards(pool, owner.id, now),
+      listReservedCards(pool, owner.phone),
+      findProfiles(pool, owner.id),
+      listOwnerOrders(pool, owner.id),
+      listOwnerSupportRequests(pool, owner.id),
+    ])
   const { deletionRequestedAt } = owner
 
   print(
@@ -69,6 +79,10 @@ async function showOwner(
       card.suspensionReason ? "suspended" : card.state,
       card.destType,
       card.name,
+    ]),
+    "Reserved cards": reservedCards.map(({ code, kind }) => [
+      formatCardCode(code),
+      kind,
     ]),
     Profiles: profiles.map(({ slug, name, published, suspensionReason }) => [
       slug,
@@ -131,6 +145,19 @@ async function deleteAccount(
   print(`Closed ${formatOwner(owner)}. Its data is scheduled for deletion.`)
 }
 
+async function deleteEnquiries(
+  { pool, print }: CliContext,
+  identifier: string,
+  customerPhone: string,
+) {
+  const owner = await resolveOwner(pool, identifier)
+  const count = await deleteCustomerEnquiries(pool, owner.id, customerPhone)
+  if (count === 0) {
+    throw new OperatorError(`the owner has no enquiry from ${customerPhone}`)
+  }
+  print(`Enquiries deleted: ${count}.`)
+}
+
 export function addOwnerCommands(program: Command, context: CliContext): void {
   program
     .command("show-owner")
@@ -144,7 +171,7 @@ export function addOwnerCommands(program: Command, context: CliContext): void {
     .requiredOption(
       "--plan <name>",
       "shown to the owner",
-      createTextParser(PLAN_MAX_LENGTH),
+      createTextParser({ maxLength: PLAN_MAX_LENGTH }),
     )
     .requiredOption(
       "--ends-on <date>",
@@ -153,6 +180,14 @@ export function addOwnerCommands(program: Command, context: CliContext): void {
     )
     .action((owner: string, options: MembershipOptions) =>
       setMembership(context, owner, options),
+    )
+  program
+    .command("delete-enquiries")
+    .description("erase one customer's enquiries to an owner")
+    .argument("<owner>", OWNER_ARGUMENT_HELP)
+    .requiredOption("--from <phone>", "the customer's number", parsePhoneNumber)
+    .action((owner: string, { from }: { from: string }) =>
+      deleteEnquiries(context, owner, from),
     )
   program
     .command("delete-account")

@@ -48,3 +48,12 @@ it("restore-profile brings the page back", async () => {
 
   await server.api.get(`/p/${profile.slug}`).expect(200)
 })
+
+it("restore-profile refuses a profile that is not suspended", async () => {
+  const { stderr } = await runOperator(server, [
+    "restore-profile",
+    profile.slug,
+  ])
+
+  expect(stderr).toBe("error: the profile is not suspended")
+})

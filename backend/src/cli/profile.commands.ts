@@ -1,6 +1,7 @@
 import type { Command } from "commander"
 import { withTransaction } from "../lib/database.ts"
 import { createNotifications } from "../repositories/notifications.repository.ts"
+import { lockProfileBySlug } from "../repositories/operator.repository.ts"
 import { setProfileSuspension } from "../repositories/profiles.repository.ts"
 import { parseSuspensionReason } from "./argument-parsers.ts"
 import { OperatorError, type CliContext } from "./cli-context.ts"
@@ -17,8 +18,12 @@ async function setSuspension(
   reason: string | null,
 ) {
   await withTransaction(pool, async (transaction) => {
-    const profile = await setProfileSuspension(transaction, slug, reason)
+    const profile = await lockProfileBySlug(transaction, slug)
     if (!profile) throw new OperatorError(`no profile has the slug "${slug}"`)
+    if (!reason && !profile.suspensionReason) {
+      throw new OperatorError("the profile is not suspended")
+    }
+    await setProfileSuspension(transaction, slug, reason)
 
     const { name } = profile
     const recipient = { ownerId: profile.ownerId, subjectId: profile.id }

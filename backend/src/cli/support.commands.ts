@@ -13,15 +13,20 @@ import {
   SUPPORT_STATES,
   type SupportRequest,
 } from "../schemas/support.schemas.ts"
-import { createTextParser, parseRecordNumber } from "./argument-parsers.ts"
+import {
+  createChoiceParser,
+  createTextParser,
+  parseRecordNumber,
+} from "./argument-parsers.ts"
 import { OperatorError, type CliContext } from "./cli-context.ts"
 import { formatOwner, formatRows, formatTimestamp } from "./format-output.ts"
 import { resolveOwner } from "./resolve-owner.ts"
 
 async function requireRequest(database: Queryable, number: number) {
   const request = await findSupportRequestByNumber(database, number)
-  if (!request)
+  if (!request) {
     throw new OperatorError(`no support request has number ${number}`)
+  }
   return request
 }
 
@@ -54,6 +59,7 @@ async function listRequests(
   state: SupportRequest["state"],
 ) {
   const requests = await listSupportRequestsByState(pool, state)
+  if (requests.length === 0) return print(`No request is ${state}.`)
   print(
     formatRows([
       ["Number", "Since", "Owner", "Category", "Subject"],
@@ -140,6 +146,7 @@ export function addSupportCommands(
     .addOption(
       new Option("--state <state>", "which requests")
         .choices(SUPPORT_STATES)
+        .argParser(createChoiceParser(SUPPORT_STATES))
         .default("open"),
     )
     .action(({ state }: Pick<SupportRequest, "state">) =>
@@ -152,7 +159,7 @@ export function addSupportCommands(
     .requiredOption(
       "--message <text>",
       "the reply",
-      createTextParser(SUPPORT_MESSAGE_CONSTRAINTS.maxLength),
+      createTextParser(SUPPORT_MESSAGE_CONSTRAINTS),
     )
     .action((number: number, { message }: { message: string }) =>
       answerRequest(context, number, message),

@@ -161,12 +161,10 @@ export async function setProfileSuspension(
   database: Queryable,
   slug: string,
   reason: string | null,
-): Promise<ProfileRow | undefined> {
-  const { rows } = await database.query<ProfileRow>(
+): Promise<void> {
+  await database.query(
     `UPDATE profiles SET suspension_reason = $2
-     WHERE id = (SELECT profile_id FROM profile_slugs WHERE slug = $1)
-     RETURNING ${PROFILE_COLUMNS}`,
+     WHERE id = (SELECT profile_id FROM profile_slugs WHERE slug = $1)`,
     [slug, reason],
   )
-  return rows[0]
 }
