@@ -4,9 +4,13 @@
 const FIRST_SYLLABLE_PATTERN =
   /ஸ்ரீ|[\p{L}\p{N}](?:[\u094d\u09cd\u0acd\u0c4d\u0ccd]\p{L})*\p{M}*/u
 
+const HONORIFIC_PATTERN =
+  /^(?:dr|adv|prof|mrs?|ms|smt|m\/s|डॉ|ডাঃ?|ડ[ૉો]|டாக்டர்|డా|ಡಾ)[.\s]+(?=\S)/i
+
 /** Two initials for a Latin name, or the first syllable in other scripts. */
 export function getInitials(name: string): string {
   const syllables = name
+    .replace(HONORIFIC_PATTERN, "")
     .split(/\s+/)
     .flatMap((word) => FIRST_SYLLABLE_PATTERN.exec(word)?.[0] ?? [])
   const [firstSyllable = ""] = syllables

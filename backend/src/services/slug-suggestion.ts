@@ -14,6 +14,11 @@ const INHERENT_VOWEL_PATTERN = new RegExp(
   `[${NORTHERN_CONSONANTS}](?=\\p{L}|${ANUSVARAS})|[${SOUTHERN_CONSONANTS}](?!\\p{M}(?<!${ANUSVARAS}))`,
   "gu",
 )
+// any-ascii writes every anusvara as "m", which it is only before p, b and m.
+const ANUSVARA_AS_N_PATTERN = new RegExp(
+  `(?:${ANUSVARAS})(?![प-मপ-মપ-મప-మಪ-ಮ])(?=\\p{L})`,
+  "gu",
+)
 const NUMBERED_CANDIDATE_COUNT = 8
 
 /** Spells Indic text as signboards do: "शर्मा चाय" gives "sharma chay". */
@@ -21,6 +26,7 @@ function romanizeText(text: string): string {
   return anyAscii(
     text
       .replace(INHERENT_VOWEL_PATTERN, "$&a")
+      .replace(ANUSVARA_AS_N_PATTERN, "n")
       .replace(/[चচચచಚ]/g, "ch")
       .replace(/[शषশষશષஷశషಶಷ]/g, "sh"),
   )
