@@ -2,6 +2,7 @@ import { NotFoundError } from "../lib/errors.ts"
 import { attachMedia } from "../services/media-attachment.ts"
 import { consumeRateLimit, type RateLimit } from "../lib/rate-limit.ts"
 import type { OwnerContext } from "../lib/route.ts"
+import { markSubjectNotificationsRead } from "../repositories/notifications.repository.ts"
 import {
   appendSupportReply,
   insertSupportRequest,
@@ -88,6 +89,7 @@ export async function replyToSupportRequest({
 
 export async function markSupportRequestRead({
   database,
+  dependencies: { clock },
   user,
   params,
   body,
@@ -96,9 +98,13 @@ export async function markSupportRequestRead({
   body: SupportReadPosition
 }>): Promise<SupportRequest> {
   const key = { id: params.id, ownerId: user.id }
-  return requireRequest(
+  const request = requireRequest(
     await setSupportReadPosition(database, key, body.replyCount),
   )
+  if (request.unreadReplyCount === 0) {
+    await markSubjectNotificationsRead(database, user.id, key.id, clock.now())
+  }
+  return request
 }
 
 export async function closeSupportRequest({

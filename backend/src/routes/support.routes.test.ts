@@ -129,6 +129,12 @@ describe("a request's thread", () => {
     expect(response.body.unreadReplyCount).toBe(1)
   })
 
+  it("marks the reply's notification as read with the reply", async () => {
+    await postAction("read", { replyCount: 1 })
+
+    await owner.api.get("/notifications/summary").expect({ unreadCount: 0 })
+  })
+
   it("does not mark future replies as read", async () => {
     await postAction("read", { replyCount: 99 })
 
