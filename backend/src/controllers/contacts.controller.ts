@@ -1,16 +1,17 @@
 import { ApiError, NotFoundError, StaleWriteError } from "../lib/errors.ts"
 import { attachMedia } from "../services/media-attachment.ts"
+import { createPage } from "../lib/pagination.ts"
 import type { OwnerContext } from "../lib/route.ts"
 import {
   countContacts,
   deleteContactRow,
   findContact,
+  findContacts,
   insertContact,
-  selectContacts,
   updateContactIfCurrent,
 } from "../repositories/contacts.repository.ts"
 import { MAX_CONTACTS_PER_ACCOUNT } from "../rules/contact-fields.ts"
-import type { List } from "../schemas/common.schemas.ts"
+import type { IdParams, List } from "../schemas/common.schemas.ts"
 import type {
   Contact,
   ContactCreate,
@@ -19,8 +20,6 @@ import type {
 
 // The app keeps every contact for offline search, so pages are large.
 const PAGE_SIZE = 1000
-
-type IdParams = { params: { id: string } }
 
 async function attachCardPhoto({
   database,
@@ -43,13 +42,11 @@ export async function listContacts({
   user,
   query,
 }: OwnerContext<{ query: { cursor?: string } }>): Promise<List<Contact>> {
-  const contacts = await selectContacts(database, user.id, {
+  const contacts = await findContacts(database, user.id, {
     afterId: query.cursor,
     limit: PAGE_SIZE + 1,
   })
-  const items = contacts.slice(0, PAGE_SIZE)
-  const lastItem = contacts.length > PAGE_SIZE ? items.at(-1) : undefined
-  return { items, nextCursor: lastItem?.id ?? null }
+  return createPage(contacts, PAGE_SIZE, ({ id }) => id)
 }
 
 export async function createContact(
@@ -74,7 +71,7 @@ export async function createContact(
 }
 
 export async function updateContact(
-  context: OwnerContext<IdParams & { body: ContactUpdate }>,
+  context: OwnerContext<{ params: IdParams; body: ContactUpdate }>,
 ): Promise<Contact> {
   const { database, user, params, body } = context
   await attachCardPhoto(context)
@@ -94,7 +91,7 @@ export async function deleteContact({
   database,
   user,
   params,
-}: OwnerContext<IdParams>): Promise<void> {
+}: OwnerContext<{ params: IdParams }>): Promise<void> {
   const wasDeleted = await deleteContactRow(database, user.id, params.id)
   if (!wasDeleted) throw new NotFoundError("Contact")
 }

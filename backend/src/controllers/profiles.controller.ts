@@ -123,7 +123,9 @@ export async function createProfile(
   const slug = await reserveFirstAvailableSlug(database, profileId, candidates)
 
   const row = await insertProfile(database, profileId, { ...body, slug })
-  if (!row) throw new ApiError(409, "duplicate_id", `id ${body.id} exists`)
+  if (!row) {
+    throw new ApiError(409, "id_taken", `id ${body.id} is already in use`)
+  }
   return serializeProfile(row, dependencies.config)
 }
 

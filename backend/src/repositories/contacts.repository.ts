@@ -10,7 +10,7 @@ const CONTACT_COLUMNS = `id, name, company, phone, email, notes,
   updated_at AS "updatedAt"`
 
 /** Ordered by id, which no edit changes, so paging never skips a contact. */
-export async function selectContacts(
+export async function findContacts(
   database: Queryable,
   ownerId: string,
   { afterId, limit }: { afterId?: string; limit: number },

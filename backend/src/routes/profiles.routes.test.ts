@@ -84,7 +84,7 @@ describe("POST /profiles", () => {
   it("refuses the id of another owner's profile", async () => {
     const { id } = await createProfile(await server.signInOwner())
 
-    expect((await postProfile({ id })).body.code).toBe("duplicate_id")
+    expect((await postProfile({ id })).body.code).toBe("id_taken")
   })
 
   it("refuses a profile beyond the account's limit", async () => {
