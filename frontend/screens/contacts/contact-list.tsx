@@ -11,6 +11,11 @@ import type { Contact } from "@/services/api/contacts"
 
 import { ContactRow } from "./contact-row"
 
+// A keystroke can replace every rendered row, so a search renders few beyond
+// the viewport. Browsing renders more, which keeps fast scrolling free of gaps.
+const SEARCH_DRAW_DISTANCE = 40
+const BROWSE_DRAW_DISTANCE = 250
+
 type ContactListProps = { contacts: Contact[]; onRefresh: () => unknown }
 
 export function ContactList({ contacts, onRefresh }: ContactListProps) {
@@ -36,6 +41,9 @@ export function ContactList({ contacts, onRefresh }: ContactListProps) {
         )}
         onRefresh={onRefresh}
         scrollResetKey={deferredQuery}
+        drawDistance={
+          deferredQuery ? SEARCH_DRAW_DISTANCE : BROWSE_DRAW_DISTANCE
+        }
         empty={
           <EmptyState
             illustration="search"
