@@ -4,6 +4,12 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native"
 import { createFakeAdapters } from "@/dev/fakes/fake-adapters"
 import { buildEnquiry, createEnquiryRoutes } from "@/test/enquiries"
 import { createErrorResponse } from "@/test/fake-api"
+import { pressButton } from "@/test/interactions"
+import {
+  buildDraftProfile,
+  buildProfile,
+  createProfileRoutes,
+} from "@/test/profiles"
 import { renderScreen } from "@/test/render"
 
 import { EnquiriesScreen } from "./enquiries-screen"
@@ -53,13 +59,22 @@ it("filters by state", async () => {
   expect(screen.queryByText("Farah Ansari")).toBeNull()
 })
 
-it("leads an owner without enquiries to their profiles", async () => {
-  const { getCurrentRoute } = await renderEnquiries([])
+it.each([
+  ["Create profile", [], { name: "ProfileEditor" }],
+  ["Share profile", [buildProfile()], { name: "ShareProfile" }],
+  ["Go to Profiles", [buildDraftProfile()], { params: { screen: "Profiles" } }],
+])(
+  "offers %s before the first enquiry",
+  async (label, profiles, expectedRoute) => {
+    const { getCurrentRoute } = await renderEnquiries([], {
+      routes: createProfileRoutes(profiles),
+    })
 
-  fireEvent.press(await screen.findByRole("button", { name: "Go to Profiles" }))
+    await pressButton(label)
 
-  expect(getCurrentRoute()).toMatchObject({ params: { screen: "Profiles" } })
-})
+    expect(getCurrentRoute()).toMatchObject(expectedRoute)
+  },
+)
 
 it("has a separate empty state for a filter", async () => {
   await renderEnquiries([buildEnquiry()])

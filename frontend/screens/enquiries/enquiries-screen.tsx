@@ -1,10 +1,8 @@
-import { useNavigation } from "@react-navigation/native"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { ChipGroup } from "@/components/chip-group"
-import { EmptyState } from "@/components/empty-state"
 import { IconButton } from "@/components/icon-button"
 import { Screen } from "@/components/screen"
 import { useExport } from "@/components/use-export"
@@ -14,11 +12,11 @@ import {
   type EnquiryFilter,
 } from "@/services/api/enquiry-cache"
 
+import { EnquiriesEmptyState } from "./enquiries-empty-state"
 import { EnquiryList } from "./enquiry-list"
 
 export function EnquiriesScreen() {
   const { t } = useTranslation()
-  const navigation = useNavigation()
   const [filter, setFilter] = useState<EnquiryFilter>("all")
   const { data: summary } = useEnquirySummary()
   const { exportFile, pendingExport } = useExport()
@@ -32,21 +30,7 @@ export function EnquiriesScreen() {
   }))
 
   const emptyState = (
-    <EmptyState
-      illustration={filter === "new" ? "success" : "enquiries"}
-      title={t(`enquiries.empty.${filter}.title`)}
-      message={t(`enquiries.empty.${filter}.message`)}
-      action={
-        filter === "all"
-          ? {
-              label: t("enquiries.openProfiles"),
-              icon: "person-circle-outline",
-              onPress: () =>
-                navigation.navigate("Tabs", { screen: "Profiles" }),
-            }
-          : { label: t("enquiries.showAll"), onPress: () => setFilter("all") }
-      }
-    />
+    <EnquiriesEmptyState filter={filter} onShowAll={() => setFilter("all")} />
   )
 
   return (

@@ -60,6 +60,19 @@ it.each([
   },
 )
 
+it("invalidates the profiles' enquiry counts when an enquiry arrives", () => {
+  queryClient.setQueryData(queryKeys.profiles, [])
+  queryClient.setQueryData(queryKeys.unreadEnquiryCount, {
+    latestCreatedAt: null,
+  })
+
+  invalidateListsOnArrival(queryClient, {
+    latestCreatedAt: "2027-01-10T07:00:00.000Z",
+  })
+
+  expect(queryClient.getQueryState(queryKeys.profiles).isInvalidated).toBe(true)
+})
+
 it("trims a long list to its first 4 pages", () => {
   cacheList("all", 200)
 

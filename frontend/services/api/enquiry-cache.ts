@@ -23,7 +23,10 @@ export function findListedEnquiry(queryClient: QueryClient, enquiryId: string) {
     .find(({ id }) => id === enquiryId)
 }
 
-/** Refreshes the lists if `summary` has a later enquiry than the cached one. */
+/**
+ * Refreshes the lists, and the profiles with their enquiry counts, if `summary`
+ * has a later enquiry than the cached one.
+ */
 export function invalidateListsOnArrival(
   queryClient: QueryClient,
   summary: Schemas["EnquirySummary"],
@@ -34,11 +37,13 @@ export function invalidateListsOnArrival(
   if (!cachedSummary) return
   if (cachedSummary.latestCreatedAt === summary.latestCreatedAt) return
 
-  for (const filter of ["all", "new"]) {
-    void queryClient.invalidateQueries(
-      { queryKey: queryKeys.enquiryList(filter) },
-      { cancelRefetch: false },
-    )
+  const staleKeys = [
+    queryKeys.enquiryList("all"),
+    queryKeys.enquiryList("new"),
+    queryKeys.profiles,
+  ]
+  for (const queryKey of staleKeys) {
+    void queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false })
   }
 }
 
