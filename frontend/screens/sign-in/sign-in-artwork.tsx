@@ -1,5 +1,6 @@
 import type { Tone } from "@rules/design-tokens"
-import { useWindowDimensions, View } from "react-native"
+import { useState } from "react"
+import { View } from "react-native"
 
 import { Icon, type IconName } from "@/components/icon"
 import { IconTile } from "@/components/icon-tile"
@@ -27,18 +28,15 @@ const DESTINATION_TILES: Tile[] = [
   },
 ]
 
-const COMPACT_WINDOW_HEIGHT = 760
+const ARTWORK_HEIGHT = 288
+const MIN_SCALE = 0.3
 
 /** A card surrounded by the destinations that it can open. */
-export function SignInArtwork() {
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT
-
+function CardWithDestinations() {
   return (
     <View
-      aria-hidden
-      className="h-72 w-80 items-center justify-center"
-      // A transform does not change the layout, so the margin frees the space.
-      style={isCompact && { transform: [{ scale: 0.7 }], marginVertical: -48 }}
+      className="w-80 items-center justify-center"
+      style={{ height: ARTWORK_HEIGHT }}
     >
       <View className="absolute h-64 w-64 rounded-full bg-surface opacity-50" />
       <View className="absolute h-32 w-52 rotate-6 rounded-card bg-primary" />
@@ -59,6 +57,27 @@ export function SignInArtwork() {
           <IconTile icon={icon} tone={tone} size={46} />
         </View>
       ))}
+    </View>
+  )
+}
+
+/** Takes the height that the screen's text and buttons leave. */
+export function SignInArtwork() {
+  const [height, setHeight] = useState(0)
+  const scale = Math.min(height / ARTWORK_HEIGHT, 1)
+
+  return (
+    <View
+      aria-hidden
+      className="grow items-center justify-center"
+      style={{ minHeight: ARTWORK_HEIGHT * MIN_SCALE }}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+    >
+      {height > 0 && (
+        <View className="absolute" style={{ transform: [{ scale }] }}>
+          <CardWithDestinations />
+        </View>
+      )}
     </View>
   )
 }

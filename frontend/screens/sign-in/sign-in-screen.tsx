@@ -39,7 +39,7 @@ export function SignInScreen() {
         />
       </View>
       <ScrollView bounces={false} contentContainerClassName="grow">
-        <View className="grow items-center justify-center rounded-b-[32px] bg-header py-4">
+        <View className="grow rounded-b-[32px] bg-header py-3">
           <SignInArtwork />
         </View>
         <View className="gap-2 px-5 pb-2 pt-6">
