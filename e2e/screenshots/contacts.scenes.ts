@@ -52,6 +52,12 @@ test("contact with a card photo", async ({ app, page, t, capture }) => {
   await page.getByText("Sunil Deshpande").click()
   await page.getByText(t("contacts.card.private")).scrollIntoViewIfNeeded()
   await capture("contacts-detail-photo")
+
+  await app.pressButton(t("common.edit"))
+  await page
+    .getByRole("button", { name: t("contacts.card.replace") })
+    .scrollIntoViewIfNeeded()
+  await capture("contacts-form-photo")
 })
 
 test("contact photo failures", async ({ app, page, t, capture }) => {

@@ -61,11 +61,18 @@ export function PdfUploadField({ uploads, label }: PdfUploadFieldProps) {
               : t("media.pdf")
           }
           trailing={
-            <IconButton
-              icon="trash-outline"
-              label={t("media.removePdf")}
-              onPress={() => uploads.remove(upload)}
-            />
+            <View className="-mr-2 flex-row">
+              <IconButton
+                icon="swap-horizontal"
+                label={t("media.chooseAnotherPdf")}
+                onPress={pickPdf}
+              />
+              <IconButton
+                icon="trash-outline"
+                label={t("media.removePdf")}
+                onPress={() => uploads.remove(upload)}
+              />
+            </View>
           }
         />
         {state.status === "uploading" && (

@@ -23,7 +23,10 @@ function describeTapsDigest(
       }),
   ]
   return {
-    title: t("notifications.tapsDigest.title", { count: tapCount, date: createFormatters(t).formatShortDate(date) }),
+    title: t("notifications.tapsDigest.title", {
+      count: tapCount,
+      date: createFormatters(t).formatShortDate(date),
+    }),
     body: sentences.filter(Boolean).join(" "),
   }
 }
@@ -44,7 +47,9 @@ export function describeNotification(
       return describeTapsDigest(notification, t)
     case "order_update":
       return {
-        title: t(`notifications.orderUpdate.${data.status}`),
+        title: t(`notifications.orderUpdate.${data.status}`, {
+          defaultValue: t("notifications.unknown.title"),
+        }),
         body: t("notifications.orderUpdate.body"),
       }
     case "membership_reminder":

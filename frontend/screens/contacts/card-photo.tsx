@@ -2,9 +2,11 @@ import { Image } from "expo-image"
 import { useTranslation } from "react-i18next"
 import { StyleSheet, View } from "react-native"
 
+import { EnlargeableImage } from "@/components/enlargeable-image"
 import type { LocalPhoto } from "@/services/device/types/files"
 
-export function CardPhoto({ photo }: { photo: LocalPhoto }) {
+/** A photo on this phone that has not been uploaded. */
+export function LocalCardPhoto({ photo }: { photo: LocalPhoto }) {
   const { t } = useTranslation()
   return (
     <View
@@ -19,5 +21,16 @@ export function CardPhoto({ photo }: { photo: LocalPhoto }) {
         style={StyleSheet.absoluteFill}
       />
     </View>
+  )
+}
+
+export function SavedCardPhoto({ mediaKey }: { mediaKey: string }) {
+  const { t } = useTranslation()
+  return (
+    <EnlargeableImage
+      mediaKey={mediaKey}
+      label={t("contacts.card.photo")}
+      className="h-48 rounded-control"
+    />
   )
 }

@@ -7,7 +7,6 @@ import { useConfirm } from "@/components/confirm"
 import { Icon } from "@/components/icon"
 import { ListGroup } from "@/components/list-group"
 import { ListRow } from "@/components/list-row"
-import { MediaImage } from "@/components/media-image"
 import { Screen } from "@/components/screen"
 import { Surface } from "@/components/surface"
 import { Text } from "@/components/text"
@@ -17,6 +16,7 @@ import type { ScreenProps } from "@/navigation/route-params"
 import type { Contact } from "@/services/api/contacts"
 import { useRecordEdits } from "@/services/sync/synced-records"
 
+import { SavedCardPhoto } from "./card-photo"
 import { ContactHeader } from "./contact-header"
 import { ContactLoader } from "./contact-loader"
 
@@ -29,7 +29,8 @@ function CopyRow({ field, value }: CopyRowProps) {
   return (
     <ListRow
       icon={field === "phone" ? "call-outline" : "mail-outline"}
-      title={value}
+      // A zero-width space lets a long address wrap at "@", not mid-word.
+      title={value.replace("@", "\u200b@")}
       subtitle={t(`contacts.fields.${field}`)}
       trailing={<Icon name="copy-outline" size={18} color="text-muted" />}
       accessibilityLabel={t("contacts.detail.copy", { value })}
@@ -95,13 +96,7 @@ function ContactDetail({ contact }: { contact: Contact }) {
           <Text variant="label" color="text-muted">
             {t("contacts.card.photo")}
           </Text>
-          <MediaImage
-            mediaKey={cardPhotoKey}
-            size="large"
-            contentFit="contain"
-            label={t("contacts.card.photo")}
-            className="h-48 rounded-control"
-          />
+          <SavedCardPhoto mediaKey={cardPhotoKey} />
           <Text variant="secondary">{t("contacts.card.private")}</Text>
         </Surface>
       )}

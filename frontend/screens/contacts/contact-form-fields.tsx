@@ -3,6 +3,7 @@ import type { UseFormReturn } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 
 import { FormField } from "@/components/form-field"
+import { getNextKeyProps } from "@/lib/next-key-props"
 import type { ContactFields } from "@/lib/visiting-card/parse-visiting-card"
 
 import { CONTACT_RULES } from "./contact-form-values"
@@ -28,35 +29,30 @@ export function ContactFormFields({
     // Autofill would offer the owner's own details.
     autoComplete: "off" as const,
   })
-  const getNextKeyProps = (nextField: keyof ContactFields) => ({
-    returnKeyType: "next" as const,
-    submitBehavior: "submit" as const,
-    onSubmitEditing: () => setFocus(nextField),
-  })
 
   return (
     <>
       <FormField
         {...getFieldProps("name")}
-        {...getNextKeyProps("company")}
+        {...getNextKeyProps(() => setFocus("company"))}
         characterLimit={CONTACT_TEXT_CONSTRAINTS.name.maxLength}
         autoCapitalize="words"
       />
       <FormField
         {...getFieldProps("company")}
-        {...getNextKeyProps("phone")}
+        {...getNextKeyProps(() => setFocus("phone"))}
         characterLimit={CONTACT_TEXT_CONSTRAINTS.company.maxLength}
         autoCapitalize="words"
       />
       <FormField
         {...getFieldProps("phone")}
-        {...getNextKeyProps("email")}
+        {...getNextKeyProps(() => setFocus("email"))}
         keyboardType="phone-pad"
       />
       <DuplicatePhoneNotice control={control} contactId={contactId} />
       <FormField
         {...getFieldProps("email")}
-        {...getNextKeyProps("notes")}
+        {...getNextKeyProps(() => setFocus("notes"))}
         keyboardType="email-address"
         autoCapitalize="none"
         autoCorrect={false}

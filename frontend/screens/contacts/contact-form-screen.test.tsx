@@ -1,7 +1,8 @@
-import { act, fireEvent, screen } from "@testing-library/react-native"
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native"
 
 import { buildContact, createContactRoutes } from "@/test/contacts"
 import { fillField, pressButton } from "@/test/interactions"
+import { createUploadResponse } from "@/test/profiles"
 import { renderScreen } from "@/test/render"
 
 import { ContactFormScreen } from "./contact-form-screen"
@@ -85,4 +86,77 @@ it("asks before discarding typed input", async () => {
   await pressButton("Close")
 
   expect(screen.getByText("Discard your changes?")).toBeTruthy()
+})
+
+describe("a saved visiting card photo", () => {
+  const contact = buildContact({ cardPhotoKey: "old.jpg" })
+
+  function renderFormWithPhoto() {
+    return renderScreen(ContactFormScreen, {
+      params: { contactId: contact.id },
+      routes: {
+        ...createContactRoutes([contact]),
+        "POST /media": createUploadResponse("new.jpg"),
+      },
+    })
+  }
+
+  async function replacePhoto() {
+    await pressButton("Replace photo")
+    await pressButton("Choose a card from your photos")
+  }
+
+  async function waitForChanges(api) {
+    const route = "PATCH /contacts/:id"
+    await waitFor(() => expect(api.getRequests(route)).toHaveLength(1))
+    const { updatedAt: _version, ...changes } = api.getRequests(route)[0].body
+    return changes
+  }
+
+  it("is replaced on Save", async () => {
+    const { api } = await renderFormWithPhoto()
+    await replacePhoto()
+
+    await pressButton("Save contact")
+
+    expect(await waitForChanges(api)).toEqual({ cardPhotoKey: "new.jpg" })
+  })
+
+  it("is removed on Save", async () => {
+    const { api } = await renderFormWithPhoto()
+    await pressButton("Remove")
+
+    await pressButton("Save contact")
+
+    expect(await waitForChanges(api)).toEqual({ cardPhotoKey: null })
+  })
+
+  it("has no replacement uploaded before Save", async () => {
+    const { adapters } = await renderFormWithPhoto()
+
+    await replacePhoto()
+
+    expect(adapters.fileTransfer.uploads).toEqual([])
+  })
+
+  it("is kept when its replacement fails to upload", async () => {
+    const { adapters, api } = await renderFormWithPhoto()
+    adapters.fileTransfer.error = new Error("connection reset")
+    await fillField("Company", "Rao Foods")
+    await replacePhoto()
+    await pressButton("Save contact")
+
+    await pressButton("Save without the photo")
+
+    expect(await waitForChanges(api)).toEqual({ company: "Rao Foods" })
+  })
+
+  it("counts as a change to confirm before closing", async () => {
+    await renderFormWithPhoto()
+    await replacePhoto()
+
+    await pressButton("Close")
+
+    expect(screen.getByText("Discard your changes?")).toBeTruthy()
+  })
 })

@@ -1,13 +1,15 @@
+import { useState } from "react"
 import { useForm } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 
-import { Button } from "@/components/button"
 import { Screen } from "@/components/screen"
 import type { ContactFields } from "@/lib/visiting-card/parse-visiting-card"
 import type { ScreenProps } from "@/navigation/route-params"
 import type { Contact } from "@/services/api/contacts"
 
+import { CardPhotoField, type CardPhotoValue } from "./card-photo-field"
 import { ContactFormFields } from "./contact-form-fields"
+import { ContactFormFooter } from "./contact-form-footer"
 import { toFormValues } from "./contact-form-values"
 import { ContactLoader } from "./contact-loader"
 import { useContactSaving } from "./use-contact-saving"
@@ -22,7 +24,9 @@ function ContactForm({ contact, initialValues }: ContactFormProps) {
   const form = useForm({
     defaultValues: toFormValues(contact ?? initialValues),
   })
-  const { isDirty } = form.formState
+  const [initialPhoto] = useState({ savedKey: contact?.cardPhotoKey ?? null })
+  const [photo, setPhoto] = useState<CardPhotoValue>(initialPhoto)
+  const isDirty = form.formState.isDirty || photo !== initialPhoto
   const { saveContact, contactId } = useContactSaving({ isDirty, contact })
 
   return (
@@ -30,13 +34,16 @@ function ContactForm({ contact, initialValues }: ContactFormProps) {
       title={t(contact ? "contacts.form.editTitle" : "contacts.form.newTitle")}
       backIcon="close"
       footer={
-        <Button
-          label={t("contacts.form.save")}
-          onPress={form.handleSubmit((values) => saveContact(values))}
+        <ContactFormFooter
+          key={photo.newPhoto?.uri}
+          form={form}
+          photo={photo}
+          onSave={saveContact}
         />
       }
     >
       <ContactFormFields form={form} contactId={contactId} />
+      <CardPhotoField value={photo} onChange={setPhoto} />
     </Screen>
   )
 }

@@ -46,14 +46,3 @@ export function normalizeFormValues(values: ContactFields): ContactFields {
   }
   return fields
 }
-
-export function pickChangedFields(
-  original: ContactFields,
-  fields: ContactFields,
-): Partial<ContactFields> {
-  return Object.fromEntries(
-    CONTACT_FIELD_NAMES.filter(
-      (field) => fields[field] !== original[field],
-    ).map((field) => [field, fields[field]]),
-  )
-}

@@ -1,8 +1,9 @@
+import { useNavigation } from "@react-navigation/native"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { ScrollView } from "react-native"
 
-import { ActionMenu } from "@/components/action-menu"
+import { ActionMenu, type MenuAction } from "@/components/action-menu"
 import { Button } from "@/components/button"
 import { EmptyState } from "@/components/empty-state"
 import { QueryState } from "@/components/query-state"
@@ -12,14 +13,22 @@ import { useContacts } from "@/services/api/contacts"
 
 import { ContactExportButton } from "./contact-export-button"
 import { ContactList } from "./contact-list"
-import { useAddContactActions } from "./use-add-contact-actions"
+import { useCardPhotoActions } from "./use-card-photo-actions"
 
 export function ContactsScreen() {
   const { t } = useTranslation()
+  const navigation = useNavigation()
   const contacts = useContacts()
-  const { takePhoto, choosePhoto, typeDetails } = useAddContactActions()
+  const { takePhoto, choosePhoto } = useCardPhotoActions((photo) =>
+    navigation.navigate("VisitingCard", { photo }),
+  )
   const [isAddMenuVisible, setIsAddMenuVisible] = useState(false)
   const contactCount = contacts.data?.length ?? 0
+  const typeDetails: MenuAction = {
+    label: t("contacts.add.typeDetails"),
+    icon: "create-outline",
+    onPress: () => navigation.navigate("ContactForm"),
+  }
 
   return (
     <Screen

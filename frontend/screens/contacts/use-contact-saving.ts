@@ -4,11 +4,12 @@ import { useTranslation } from "react-i18next"
 
 import { useDiscardGuard } from "@/components/discard-guard"
 import { useToast } from "@/components/toast"
+import { pickChangedFields } from "@/lib/changed-fields"
 import type { ContactFields } from "@/lib/visiting-card/parse-visiting-card"
 import type { Contact } from "@/services/api/contacts"
 import { useRecordEdits } from "@/services/sync/synced-records"
 
-import { normalizeFormValues, pickChangedFields } from "./contact-form-values"
+import { normalizeFormValues } from "./contact-form-values"
 
 type ContactSavingOptions = { isDirty: boolean; contact?: Contact }
 
@@ -25,20 +26,17 @@ export function useContactSaving({ isDirty, contact }: ContactSavingOptions) {
   // The screen still takes presses while it slides away.
   const isSaved = useRef(false)
 
-  function saveContact(
-    values: ContactFields,
-    cardPhotoKey: string | null = null,
-  ) {
+  function saveContact(values: ContactFields, cardPhotoKey: string | null) {
     if (isSaved.current) return
     isSaved.current = true
 
-    const fields = normalizeFormValues(values)
+    const fields = { ...normalizeFormValues(values), cardPhotoKey }
     if (original) {
       const changes = pickChangedFields(original, fields)
       if (Object.keys(changes).length > 0) updateRecord(original, changes)
     } else {
       const createdAt = new Date().toISOString()
-      setContactId(createRecord({ ...fields, cardPhotoKey }, { createdAt }))
+      setContactId(createRecord(fields, { createdAt }))
     }
     toast.showSuccess(t("contacts.saved"))
     allowLeave()

@@ -1,53 +1,42 @@
-import { useMutation } from "@tanstack/react-query"
-import { useEffect, useState } from "react"
+import { useState } from "react"
 import { useForm } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 
-import { Button } from "@/components/button"
 import { Notice } from "@/components/notice"
-import { ProgressBar } from "@/components/progress-bar"
 import { Screen } from "@/components/screen"
 import {
   extractFieldValue,
   parseVisitingCard,
   type ContactFields,
 } from "@/lib/visiting-card/parse-visiting-card"
-import { getErrorMessage } from "@/services/api/error-message"
-import { useFileUpload } from "@/services/api/media"
 import type { LocalPhoto } from "@/services/device/types/files"
 
-import { CardPhoto } from "./card-photo"
+import { LocalCardPhoto } from "./card-photo"
 import { ContactFormFields } from "./contact-form-fields"
+import { ContactFormFooter } from "./contact-form-footer"
 import { RecognizedLines } from "./recognized-lines"
+import { useCardPhotoActions } from "./use-card-photo-actions"
 import { useContactSaving } from "./use-contact-saving"
 
-type VisitingCardFormProps = { photo: LocalPhoto; lines: string[] }
-
-/** Uploads on `mutate`, and stops when the screen closes. */
-function usePhotoUpload(photo: LocalPhoto) {
-  const uploadFile = useFileUpload()
-  const [progress, setProgress] = useState(0)
-  const [controller] = useState(() => new AbortController())
-  useEffect(() => () => controller.abort(), [controller])
-
-  const upload = useMutation({
-    mutationFn: () => {
-      setProgress(0)
-      const { signal } = controller
-      return uploadFile(photo, { onProgress: setProgress, signal })
-    },
-  })
-  return { upload, progress }
+type VisitingCardFormProps = {
+  photo: LocalPhoto
+  lines: string[]
+  onRetake: (photo: LocalPhoto) => void
 }
 
 /** Nothing is saved or uploaded until the owner presses Save. */
-export function VisitingCardForm({ photo, lines }: VisitingCardFormProps) {
+export function VisitingCardForm({
+  photo,
+  lines,
+  onRetake,
+}: VisitingCardFormProps) {
   const { t } = useTranslation()
   const [defaultValues] = useState(() => parseVisitingCard(lines))
   const form = useForm({ defaultValues })
-  const { upload, progress } = usePhotoUpload(photo)
+  const { isDirty } = form.formState
+  const { takePhoto } = useCardPhotoActions(onRetake)
   const { saveContact, contactId } = useContactSaving({
-    isDirty: form.formState.isDirty || lines.length > 0,
+    isDirty: isDirty || lines.length > 0,
   })
 
   function assignLine(line: string, field: keyof ContactFields) {
@@ -58,47 +47,24 @@ export function VisitingCardForm({ photo, lines }: VisitingCardFormProps) {
     form.setValue(field, value, { shouldDirty: true, shouldValidate: true })
   }
 
-  // Submits again after the upload, since the owner may have kept typing.
-  const submitWithKey = (key: string | null) =>
-    form.handleSubmit((values) => saveContact(values, key))()
-  const submitWithPhoto = form.handleSubmit((values) =>
-    upload.data
-      ? saveContact(values, upload.data)
-      : upload.mutate(undefined, { onSuccess: submitWithKey }),
-  )
+  const retakeAction = {
+    label: t("contacts.card.retake"),
+    onPress: takePhoto.onPress,
+  }
 
   return (
     <Screen
       title={t("contacts.card.title")}
       backIcon="close"
       footer={
-        <>
-          {upload.isPending && (
-            <ProgressBar
-              value={progress}
-              label={t("contacts.card.uploading")}
-            />
-          )}
-          {upload.error && (
-            <Notice
-              tone="danger"
-              title={t("contacts.card.uploadFailed")}
-              message={getErrorMessage(upload.error, t)}
-              action={{
-                label: t("contacts.card.saveWithoutPhoto"),
-                onPress: () => submitWithKey(null),
-              }}
-            />
-          )}
-          <Button
-            label={t(upload.error ? "common.retry" : "contacts.form.save")}
-            isBusy={upload.isPending}
-            onPress={submitWithPhoto}
-          />
-        </>
+        <ContactFormFooter
+          form={form}
+          photo={{ savedKey: null, newPhoto: photo }}
+          onSave={saveContact}
+        />
       }
     >
-      <CardPhoto photo={photo} />
+      <LocalCardPhoto photo={photo} />
       {lines.length > 0 ? (
         <RecognizedLines lines={lines} onAssign={assignLine} />
       ) : (
@@ -106,6 +72,8 @@ export function VisitingCardForm({ photo, lines }: VisitingCardFormProps) {
           tone="warning"
           title={t("contacts.card.noText.title")}
           message={t("contacts.card.noText.message")}
+          // A new photo resets the form, which would discard typed text.
+          action={isDirty ? undefined : retakeAction}
         />
       )}
       <ContactFormFields form={form} contactId={contactId} />

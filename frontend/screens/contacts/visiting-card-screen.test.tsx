@@ -12,7 +12,7 @@ async function renderReview(textRecognition = {}) {
   Object.assign(adapters.textRecognition, textRecognition)
   const result = await renderScreen(VisitingCardScreen, {
     adapters,
-    params: { photo: await adapters.photoPicker.createPhoto(1, "camera") },
+    params: { photo: await adapters.photoPicker.createPhoto(0, "camera") },
     routes: {
       ...createContactRoutes(),
       "POST /media": new Response('{"key":"card.jpg"}', { status: 201 }),
@@ -65,6 +65,15 @@ it.each([
 
   expect(screen.getByText("We couldn't read this card")).toBeVisible()
   expect(listFieldValues()).toEqual(["", "", "", ""])
+})
+
+it("reads a new photo of an unreadable card", async () => {
+  const { adapters } = await renderReview({ lines: [] })
+  adapters.textRecognition.lines = ["Mob: 98220 12345"]
+
+  await pressButton("Take another photo")
+
+  expect(await screen.findByDisplayValue("98220 12345")).toBeOnTheScreen()
 })
 
 it("saves the contact with its uploaded photo", async () => {

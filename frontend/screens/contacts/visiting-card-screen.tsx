@@ -8,10 +8,13 @@ import type { ScreenProps } from "@/navigation/route-params"
 import { useAdapters } from "@/providers/adapters-provider"
 import { queryKeys } from "@/services/api/query-keys"
 
-import { CardPhoto } from "./card-photo"
+import { LocalCardPhoto } from "./card-photo"
 import { VisitingCardForm } from "./visiting-card-form"
 
-export function VisitingCardScreen({ route }: ScreenProps<"VisitingCard">) {
+export function VisitingCardScreen({
+  navigation,
+  route,
+}: ScreenProps<"VisitingCard">) {
   const { t } = useTranslation()
   const { textRecognition } = useAdapters()
   const { photo } = route.params
@@ -24,10 +27,19 @@ export function VisitingCardScreen({ route }: ScreenProps<"VisitingCard">) {
     meta: { isPersisted: false },
   })
 
-  if (lines) return <VisitingCardForm photo={photo} lines={lines} />
+  if (lines) {
+    return (
+      <VisitingCardForm
+        key={photo.uri}
+        photo={photo}
+        lines={lines}
+        onRetake={(newPhoto) => navigation.setParams({ photo: newPhoto })}
+      />
+    )
+  }
   return (
     <Screen title={t("contacts.card.title")} backIcon="close">
-      <CardPhoto photo={photo} />
+      <LocalCardPhoto photo={photo} />
       <Text color="text-muted" className="text-center" aria-live="polite">
         {t("contacts.card.reading")}
       </Text>

@@ -12,7 +12,7 @@ export function ProfileStatusBadge({ profile }: { profile: Profile }) {
     return <Badge tone="red" label={t("profiles.status.suspended")} />
   }
   if (profile.isPending) {
-    return <Badge tone="amber" label={t("common.notLiveYet")} />
+    return <Badge tone="blue" label={t("common.notLiveYet")} />
   }
   return profile.published ? (
     <Badge tone="green" label={t("profiles.status.published")} />

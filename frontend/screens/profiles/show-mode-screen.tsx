@@ -64,7 +64,7 @@ function FullScreenQr({ profile, onClose }: FullScreenQrProps) {
             {t("profiles.show.instruction")}
           </Text>
         ) : (
-          <Badge tone="amber" label={t("common.notLiveYet")} />
+          <Badge tone="blue" label={t("common.notLiveYet")} />
         )}
         <Text {...textProps} style={MUTED_TEXT_STYLE}>
           {removeUrlScheme(profile.url)}

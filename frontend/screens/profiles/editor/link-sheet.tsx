@@ -8,6 +8,7 @@ import { Button } from "@/components/button"
 import { useConfirmDiscard } from "@/components/discard-guard"
 import { FormField } from "@/components/form-field"
 import { unwrapRuleResult } from "@/lib/forms"
+import { getNextKeyProps } from "@/lib/next-key-props"
 import type { ProfileLink } from "@/services/api/profiles"
 
 type LinkSheetProps = {
@@ -53,9 +54,8 @@ export function LinkSheet({ link, onSave, onClose }: LinkSheetProps) {
         placeholder={t("profiles.links.labelPlaceholder")}
         rule={PROFILE_LINK_RULES.label}
         characterLimit={PROFILE_MAX_LENGTHS.linkLabel}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus("url")}
+        autoFocus={!link}
+        {...getNextKeyProps(() => setFocus("url"))}
       />
       <FormField
         control={control}

@@ -187,6 +187,15 @@ describe("files", () => {
     expect(await saveChanges(api)).toEqual({ photoKeys: ["c", "a", "b"] })
   })
 
+  it("replaces the brochure in one step", async () => {
+    const { api } = await renderEditor(buildProfile({ brochureKey: "old.pdf" }))
+
+    await pressButton("Choose another PDF")
+    await waitFor(() => expect(screen.queryByLabelText("Uploading")).toBeNull())
+
+    expect(await saveChanges(api)).toEqual({ brochureKey: "upload-1" })
+  })
+
   it("refuses to save while an upload has failed", async () => {
     const { adapters } = await renderEditor(buildProfile())
     adapters.fileTransfer.error = new Error("connection reset")

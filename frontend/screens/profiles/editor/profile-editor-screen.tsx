@@ -11,6 +11,7 @@ import { PdfUploadField } from "@/components/pdf-upload-field"
 import { PhotoUploadGrid } from "@/components/photo-upload-grid"
 import { Screen } from "@/components/screen"
 import { useToast } from "@/components/toast"
+import { pickChangedFields } from "@/lib/changed-fields"
 import type { ScreenProps } from "@/navigation/route-params"
 import { useCurrentUser } from "@/services/api/account"
 import { useMediaUploads } from "@/services/api/media-uploads"
@@ -23,7 +24,6 @@ import { LinksField } from "./links-field"
 import {
   EMPTY_PROFILE_CONTENT,
   normalizeFormValues,
-  pickChangedFields,
   toFormValues,
   type ProfileContent,
   type ProfileFormValues,
@@ -47,6 +47,7 @@ function ProfileEditor({ profile }: { profile?: Profile }) {
     control,
     formState: { dirtyFields },
     handleSubmit,
+    setFocus,
     setValue,
   } = useForm({
     defaultValues: toFormValues(initialContent),
@@ -133,7 +134,7 @@ function ProfileEditor({ profile }: { profile?: Profile }) {
           ]}
         />
       </EditorSection>
-      <IdentityFields control={control} />
+      <IdentityFields control={control} setFocus={setFocus} />
       <ContactFields control={control} setValue={setValue} />
       <LinksField control={control} />
       <EditorSection title={t("profiles.page.brochure")}>

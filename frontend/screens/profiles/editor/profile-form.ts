@@ -75,16 +75,3 @@ export function normalizeFormValues(
     links: values.links,
   }
 }
-
-export function pickChangedFields(
-  initial: ProfileContent,
-  edited: Partial<ProfileContent>,
-): Partial<ProfileContent> {
-  return Object.fromEntries(
-    Object.entries(edited).filter(
-      ([field, value]) =>
-        JSON.stringify(value) !==
-        JSON.stringify(initial[field as keyof ProfileContent]),
-    ),
-  )
-}

@@ -1,12 +1,18 @@
 import { formatPhoneNumber } from "@rules/phone-number"
 import { PROFILE_RULES } from "@rules/profile-fields"
 import { PROFILE_MAX_LENGTHS } from "@rules/profile-limits"
-import { useWatch, type Control, type UseFormSetValue } from "react-hook-form"
+import {
+  useWatch,
+  type Control,
+  type UseFormSetFocus,
+  type UseFormSetValue,
+} from "react-hook-form"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { Chip } from "@/components/chip"
 import { FormField } from "@/components/form-field"
+import { getNextKeyProps } from "@/lib/next-key-props"
 import { useCurrentUser } from "@/services/api/account"
 
 import { EditorSection } from "./editor-section"
@@ -27,9 +33,12 @@ function useFieldProps(control: Control<ProfileFormValues>) {
   })
 }
 
-type IdentityFieldsProps = { control: Control<ProfileFormValues> }
+type IdentityFieldsProps = {
+  control: Control<ProfileFormValues>
+  setFocus: UseFormSetFocus<ProfileFormValues>
+}
 
-export function IdentityFields({ control }: IdentityFieldsProps) {
+export function IdentityFields({ control, setFocus }: IdentityFieldsProps) {
   const { t } = useTranslation()
   const getFieldProps = useFieldProps(control)
 
@@ -37,15 +46,18 @@ export function IdentityFields({ control }: IdentityFieldsProps) {
     <EditorSection title={t("profiles.editor.identity")}>
       <FormField
         {...getFieldProps("name")}
+        {...getNextKeyProps(() => setFocus("title"))}
         autoComplete="name"
         autoCapitalize="words"
       />
       <FormField
         {...getFieldProps("title")}
+        {...getNextKeyProps(() => setFocus("businessName"))}
         placeholder={t("profiles.editor.titlePlaceholder")}
       />
       <FormField
         {...getFieldProps("businessName")}
+        {...getNextKeyProps(() => setFocus("about"))}
         autoCapitalize="words"
         textContentType="organizationName"
       />
@@ -58,7 +70,8 @@ export function IdentityFields({ control }: IdentityFieldsProps) {
   )
 }
 
-type ContactFieldsProps = IdentityFieldsProps & {
+type ContactFieldsProps = {
+  control: Control<ProfileFormValues>
   setValue: UseFormSetValue<ProfileFormValues>
 }
 

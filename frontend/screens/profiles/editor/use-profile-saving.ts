@@ -1,8 +1,9 @@
+import { pickChangedFields } from "@/lib/changed-fields"
 import { useCurrentUser } from "@/services/api/account"
 import type { Profile } from "@/services/api/profiles"
 import { useRecordEdits } from "@/services/sync/synced-records"
 
-import { pickChangedFields, type ProfileContent } from "./profile-form"
+import type { ProfileContent } from "./profile-form"
 
 /** Returns a function that queues a new profile, or the changes to `profile`. */
 export function useProfileSaving(

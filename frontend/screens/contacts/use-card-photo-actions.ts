@@ -1,16 +1,17 @@
-import { useNavigation } from "@react-navigation/native"
 import { useTranslation } from "react-i18next"
 
 import type { MenuAction } from "@/components/action-menu"
 import { useConfirm } from "@/components/confirm"
 import { useToast } from "@/components/toast"
 import { useAdapters } from "@/providers/adapters-provider"
-import type { PickPhotosOptions } from "@/services/device/types/files"
+import type {
+  LocalPhoto,
+  PickPhotosOptions,
+} from "@/services/device/types/files"
 
-/** The three ways to add a contact. */
-export function useAddContactActions() {
+/** The camera and the gallery, as sources of a visiting card's photo. */
+export function useCardPhotoActions(onPicked: (photo: LocalPhoto) => void) {
   const { t } = useTranslation()
-  const navigation = useNavigation()
   const confirm = useConfirm()
   const toast = useToast()
   const { links, photoPicker } = useAdapters()
@@ -27,10 +28,12 @@ export function useAddContactActions() {
   async function pickCardPhoto(source: PickPhotosOptions["source"]) {
     const result = await photoPicker.pickPhotos({ source })
     if (result.status === "permission_denied") await offerSettings()
-    if (result.status === "failed") toast.showError(t("contacts.photoFailed"))
+    if (result.status === "failed") {
+      toast.showError(t("media.photoPickerFailed"))
+    }
 
     const photo = result.status === "picked" && result.photos[0]
-    if (photo) navigation.navigate("VisitingCard", { photo })
+    if (photo) onPicked(photo)
   }
 
   return {
@@ -44,11 +47,6 @@ export function useAddContactActions() {
       label: t("contacts.add.choosePhoto"),
       icon: "images-outline",
       onPress: () => pickCardPhoto("gallery"),
-    },
-    typeDetails: {
-      label: t("contacts.add.typeDetails"),
-      icon: "create-outline",
-      onPress: () => navigation.navigate("ContactForm"),
     },
   } satisfies Record<string, MenuAction>
 }
