@@ -67,7 +67,9 @@ test("insights", async ({ app, page, t, capture }) => {
   await app.signIn("cafe", "/insights")
   for (const view of ["day", "hour", "card"]) {
     await page.getByRole("tab", { name: t(`insights.views.${view}`) }).click()
-    await expect(page.getByText(t("insights.totalTaps"))).toBeVisible()
+    await expect(
+      page.getByText(t("insights.totalTaps"), { exact: true }),
+    ).toBeVisible()
     await capture(`insights-${view}`)
   }
 

@@ -1,4 +1,4 @@
-import validator from "validator"
+import isEmail from "validator/lib/isEmail.js"
 
 import { trimPadding } from "./https-url.ts"
 import type { RuleResult } from "./rule-result.ts"
@@ -8,7 +8,6 @@ export function normalizeOptionalEmail(
   input: string,
 ): RuleResult<string, "invalid_email"> {
   const value = trimPadding(input).toLowerCase()
-  const isValid =
-    value === "" || (/^[!-~]+$/.test(value) && validator.isEmail(value))
+  const isValid = value === "" || (/^[!-~]+$/.test(value) && isEmail(value))
   return isValid ? { ok: true, value } : { ok: false, error: "invalid_email" }
 }

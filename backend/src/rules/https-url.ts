@@ -1,4 +1,4 @@
-import validator from "validator"
+import isFQDN from "validator/lib/isFQDN.js"
 import type { RuleResult } from "./rule-result.ts"
 
 const URL_MAX_LENGTH = 2048
@@ -52,7 +52,7 @@ export function normalizeHttpsUrl(
   if (url.username !== "" || url.password !== "") {
     return { ok: false, error: "url_has_credentials" }
   }
-  if (!validator.isFQDN(url.hostname, { allow_underscores: true })) {
+  if (!isFQDN(url.hostname, { allow_underscores: true })) {
     return { ok: false, error: "invalid_url" }
   }
   if (url.href.length > URL_MAX_LENGTH) {
