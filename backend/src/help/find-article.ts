@@ -49,10 +49,14 @@ const PRODUCT_CONCEPTS: Concept[] = [
   "visitingCard",
 ]
 
+// No other topic uses these, so "NFC stickers from Amazon" is about the product.
+const EXCLUSIVE_CONCEPTS: Concept[] = ["menu", "nfc"]
+
 function isOffTopic({ concepts, unknownWordCount }: ParsedQuestion): boolean {
-  if (concepts.size === 0 || concepts.has("otherTopic")) return true
-  const isAboutProduct = PRODUCT_CONCEPTS.some((name) => concepts.has(name))
-  return !isAboutProduct && unknownWordCount > 0
+  const hasConcept = (concept: Concept) => concepts.has(concept)
+  if (concepts.size === 0) return true
+  if (hasConcept("otherTopic")) return !EXCLUSIVE_CONCEPTS.some(hasConcept)
+  return unknownWordCount > 0 && !PRODUCT_CONCEPTS.some(hasConcept)
 }
 
 function listFeatures({ concepts, unknownWordCount }: ParsedQuestion) {
@@ -80,7 +84,8 @@ function trainModel(contents: HelpContent[]) {
 
 let model: ReturnType<typeof trainModel> | undefined
 
-function getModel() {
+/** Fits the classifier on the first call, which blocks the event loop. */
+export function loadArticleModel() {
   model ??= trainModel(Object.values(HELP_CONTENT))
   return model
 }
@@ -90,7 +95,7 @@ function getModel() {
  * Concepts are shared, so an example in one language serves all eight.
  */
 export function findArticleId(question: string): ArticleId | null {
-  const { parseQuestion, classify } = getModel()
+  const { parseQuestion, classify } = loadArticleModel()
   const parsedQuestion = parseQuestion(question)
   parsedQuestion.concepts.delete("greeting")
   if (isOffTopic(parsedQuestion)) return null
@@ -99,6 +104,6 @@ export function findArticleId(question: string): ArticleId | null {
 
 /** True for "hello" or "thank you" with no question attached. */
 export function isGreeting(text: string): boolean {
-  const { concepts, unknownWordCount } = getModel().parseQuestion(text)
+  const { concepts, unknownWordCount } = loadArticleModel().parseQuestion(text)
   return concepts.size === 1 && concepts.has("greeting") && !unknownWordCount
 }
