@@ -2,6 +2,7 @@ import { once } from "node:events"
 import { createServer, type RequestListener } from "node:http"
 import type { ListenOptions } from "node:net"
 import type { Dependencies } from "./dependencies.ts"
+import { loadArticleModel } from "./help/find-article.ts"
 import { startJobs } from "./jobs/index.ts"
 
 const SHUTDOWN_TIMEOUT_MS = 20_000
@@ -17,6 +18,8 @@ export async function startServer(
   listenOptions: ListenOptions,
 ): Promise<void> {
   const { logger, pool, tapPool } = dependencies
+  // Left to the first question, fitting would delay the taps in progress.
+  loadArticleModel()
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app)
   await once(server.listen(listenOptions), "listening")
   const stopJobs = startJobs(dependencies)
