@@ -10,8 +10,9 @@ const REQUEST = {
   reference: "Your taps so far today: 148.",
 }
 
-function sendCompletion(content) {
-  return (response) => response.json({ choices: [{ message: { content } }] })
+function sendCompletion(content, finishReason = "stop") {
+  const choices = [{ message: { content }, finish_reason: finishReason }]
+  return (response) => response.json({ choices })
 }
 
 async function setUpAssistant(respond, { basePath = "", ...config } = {}) {
@@ -86,6 +87,18 @@ describe("an assistant with a chat-completions server", () => {
     ])
   })
 
+  it("omits a question that was never answered", async () => {
+    const { assistant, requests } = await setUpAssistant(sendCompletion("148"))
+    const messages = [{ role: "user", text: "Hi" }, ...REQUEST.messages]
+
+    await assistant.writeAnswer({ ...REQUEST, messages })
+
+    expect(requests[0].body.messages).toMatchObject([
+      { role: "system" },
+      { role: "user", content: "How many taps today?" },
+    ])
+  })
+
   it.each([
     [
       "status 503",
@@ -95,6 +108,7 @@ describe("an assistant with a chat-completions server", () => {
     ["no choices", (response) => response.json({ choices: [] })],
     ["blank content", sendCompletion(" ")],
     ["null content", sendCompletion(null)],
+    ["truncated content", sendCompletion("1. Open", "length")],
     ["oversized content", sendCompletion("a".repeat(4_001))],
     ["a closed connection", (response) => response.destroy()],
     ["no response", () => {}],

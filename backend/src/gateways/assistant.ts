@@ -19,6 +19,19 @@ export type Assistant = {
 // Small models have short context windows.
 const HISTORY_MESSAGE_COUNT = 7
 
+/**
+ * Many chat templates refuse a conversation unless the user starts it and the
+ * roles alternate. A question that failed leaves two user messages in a row.
+ */
+function listAlternatingMessages(messages: AssistantRequest["messages"]) {
+  const recentMessages = messages
+    .filter(({ role }, index) => role !== messages[index + 1]?.role)
+    .slice(-HISTORY_MESSAGE_COUNT)
+  return recentMessages.slice(
+    recentMessages.findIndex(({ role }) => role === "user"),
+  )
+}
+
 function buildPrompt({ messages, language, reference }: AnswerRequest) {
   const languageName = new Intl.DisplayNames("en", { type: "language" }).of(
     language,
@@ -30,13 +43,12 @@ function buildPrompt({ messages, language, reference }: AnswerRequest) {
     "If the reference does not answer the question, say so and suggest raising a support request.",
     `Reference:\n${reference}`,
   ]
-  // Many chat templates refuse a conversation that the assistant starts.
-  const history = messages.slice(-HISTORY_MESSAGE_COUNT)
   return [
     { role: "system", content: instructions.join("\n") },
-    ...history
-      .slice(history.findIndex(({ role }) => role === "user"))
-      .map(({ role, text }) => ({ role, content: text })),
+    ...listAlternatingMessages(messages).map(({ role, text }) => ({
+      role,
+      content: text,
+    })),
   ]
 }
 

@@ -13,6 +13,11 @@ export type ChatCompletionsConfig = {
 const DEFAULT_TIMEOUT_MS = 12_000
 
 const choiceSchema = z.object({
+  // Status 200 also carries an answer that was cut off in the middle.
+  finish_reason: z
+    .string()
+    .refine((reason) => !["length", "content_filter"].includes(reason))
+    .nullish(),
   message: z.object({
     content: z.string().trim().min(1).max(ASSISTANT_ANSWER_MAX_LENGTH),
   }),
@@ -29,7 +34,7 @@ function getEndpointUrl(baseUrl: string): URL {
   return url
 }
 
-/** Rejects on a timeout, an error status, and an empty or malformed answer. */
+/** Rejects on a timeout, an error status, and an empty, truncated or malformed answer. */
 export async function requestChatCompletion(
   { baseUrl, model, apiKey, timeoutMs }: ChatCompletionsConfig,
   messages: { role: string; content: string }[],
