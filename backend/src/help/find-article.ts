@@ -8,7 +8,7 @@ import {
 } from "./help-content.ts"
 import { createKeywordIndex, type ParsedQuestion } from "./keyword-index.ts"
 
-const MIN_PROBABILITY = 0.2
+const MIN_PROBABILITY = 0.3
 
 // "Change" and "stop" are asked about anything. These concepts are not.
 const PRODUCT_CONCEPTS: Concept[] = [
@@ -43,13 +43,15 @@ const PRODUCT_CONCEPTS: Concept[] = [
   "scan",
   "signOut",
   "support",
+  "table",
   "tag",
   "tap",
   "upi",
   "visitingCard",
+  "warning",
 ]
 
-// No other topic uses these, so "NFC stickers from Amazon" is about the product.
+// These outweigh `otherTopic`: "NFC stickers from Amazon" is about the product.
 const EXCLUSIVE_CONCEPTS: Concept[] = ["menu", "nfc"]
 
 function isOffTopic({ concepts, unknownWordCount }: ParsedQuestion): boolean {
