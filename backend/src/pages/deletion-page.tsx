@@ -1,10 +1,14 @@
 import { DELETION_DELAY_DAYS } from "../rules/account-limits.ts"
+import { BRAND_HEADER_STYLES, BrandHeader } from "./kit/brand.tsx"
 import { Button } from "./kit/button.tsx"
 import { Document } from "./kit/document.tsx"
 import { FormField } from "./kit/form-field.tsx"
+import { FORM_SCRIPT } from "./kit/form-script.ts"
+import { Icon } from "./kit/icon.tsx"
 import { Message } from "./kit/message.tsx"
 import { useTranslation } from "./kit/page-context.ts"
 import { definePage } from "./kit/page.tsx"
+import { TopicCard } from "./kit/topic-card.tsx"
 
 type DeletionPageProps = {
   /** The rejected value of a submitted form. */
@@ -15,30 +19,41 @@ function DeletionPage({ invalidPhone }: DeletionPageProps) {
   const { t } = useTranslation()
   return (
     <Document title={t("deletion.title")} isIndexable>
-      <h1>{t("deletion.title")}</h1>
-      <p className="muted">
+      <BrandHeader>
+        <h1>{t("deletion.title")}</h1>
+      </BrandHeader>
+      <p className="notice">
+        <Icon name="warningOutline" />
         {t("deletion.consequences", { dayCount: DELETION_DELAY_DAYS })}
       </p>
-      <section className="card stack">
-        <h2>{t("deletion.inAppTitle")}</h2>
-        <p>{t("deletion.inAppText")}</p>
-      </section>
-      <form className="card stack" method="post">
-        <h2>{t("deletion.formTitle")}</h2>
-        <p>{t("deletion.formText")}</p>
-        <FormField
-          name="phone"
-          type="tel"
-          autoComplete="tel"
-          required
-          label={t("deletion.phoneLabel")}
-          defaultValue={invalidPhone}
-          error={
-            invalidPhone === undefined ? undefined : t("deletion.invalidPhone")
-          }
-        />
-        <Button type="submit">{t("deletion.submit")}</Button>
-      </form>
+      <TopicCard
+        icon="phonePortraitOutline"
+        title={t("deletion.inAppTitle")}
+        text={t("deletion.inAppText")}
+      />
+      <TopicCard
+        icon="callOutline"
+        title={t("deletion.formTitle")}
+        text={t("deletion.formText")}
+      >
+        <form className="stack" method="post">
+          <FormField
+            name="phone"
+            type="tel"
+            autoComplete="tel"
+            autoFocus={invalidPhone !== undefined}
+            required
+            label={t("deletion.phoneLabel")}
+            defaultValue={invalidPhone}
+            error={
+              invalidPhone === undefined
+                ? undefined
+                : t("deletion.invalidPhone")
+            }
+          />
+          <Button type="submit">{t("deletion.submit")}</Button>
+        </form>
+      </TopicCard>
     </Document>
   )
 }
@@ -54,7 +69,11 @@ function DeletionRequestedPage() {
   )
 }
 
-export const deletionPage = definePage({ Component: DeletionPage })
+export const deletionPage = definePage({
+  Component: DeletionPage,
+  styles: BRAND_HEADER_STYLES,
+  script: FORM_SCRIPT,
+})
 export const deletionRequestedPage = definePage({
   Component: DeletionRequestedPage,
 })

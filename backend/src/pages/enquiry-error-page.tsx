@@ -1,6 +1,7 @@
 import { EnquiryForm, type EnquiryFormProps } from "./enquiry-form.tsx"
 import { ButtonLink } from "./kit/button.tsx"
 import { Document } from "./kit/document.tsx"
+import { FORM_SCRIPT } from "./kit/form-script.ts"
 import { Icon } from "./kit/icon.tsx"
 import { useTranslation } from "./kit/page-context.ts"
 import { addLanguageParameter } from "./kit/page-language.ts"
@@ -44,4 +45,7 @@ function EnquiryErrorPage({
   )
 }
 
-export const enquiryErrorPage = definePage({ Component: EnquiryErrorPage })
+export const enquiryErrorPage = definePage({
+  Component: EnquiryErrorPage,
+  script: FORM_SCRIPT,
+})

@@ -9,7 +9,7 @@ import { addLanguageParameter } from "./kit/page-language.ts"
 import { definePage } from "./kit/page.tsx"
 
 const STYLES = `
-.status{display:flex;flex-direction:column;align-items:center;gap:6px;padding:24px 8px 12px;text-align:center}
+.status{display:flex;flex-direction:column;align-items:center;gap:6px;padding:24px 8px 12px;text-align:center;text-wrap:balance}
 .status .icon-circle{width:72px;height:72px;margin-bottom:8px;background:var(--surface-inverse);color:var(--primary);font-size:1.75rem}
 .thread{margin-bottom:8px;padding:0;list-style:none}
 .bubble{align-self:flex-start;max-width:88%;padding:12px 14px;border-bottom-left-radius:4px}

@@ -4,6 +4,7 @@ import { getMediaPath } from "../rules/media.ts"
 import { getProfileHeadings, getProfilePath } from "../rules/profile-display.ts"
 import { EnquiryForm } from "./enquiry-form.tsx"
 import { Document } from "./kit/document.tsx"
+import { FORM_SCRIPT } from "./kit/form-script.ts"
 import { definePage } from "./kit/page.tsx"
 import {
   ProfileActions,
@@ -75,4 +76,5 @@ function ProfilePage({ profile, baseUrl }: ProfilePageProps) {
 export const profilePage = definePage({
   Component: ProfilePage,
   styles: STYLES,
+  script: FORM_SCRIPT,
 })

@@ -2,6 +2,8 @@ import { Router } from "express"
 import type { Dependencies } from "../dependencies.ts"
 import { createErrorHandler } from "../middleware/error-handler.ts"
 import { sendErrorPage } from "../pages/error-page.tsx"
+import { homePage } from "../pages/home-page.tsx"
+import { sendPage } from "../pages/kit/send-page.ts"
 import { createAccountPageRouter } from "./account-pages.routes.ts"
 import { createEnquiryPageRouter } from "./enquiry-pages.routes.ts"
 import { createMenuPageRouter } from "./menu-pages.routes.ts"
@@ -9,11 +11,13 @@ import { createProfilePageRouter } from "./profile-pages.routes.ts"
 
 /** The customer-facing HTML pages, other than card links. */
 export function createPageRouter(dependencies: Dependencies): Router {
-  return Router().use(
-    createProfilePageRouter(dependencies),
-    createEnquiryPageRouter(dependencies),
-    createMenuPageRouter(dependencies),
-    createAccountPageRouter(dependencies),
-    createErrorHandler(dependencies.logger, sendErrorPage),
-  )
+  return Router()
+    .get("/", (_request, response) => sendPage(response, homePage, {}))
+    .use(
+      createProfilePageRouter(dependencies),
+      createEnquiryPageRouter(dependencies),
+      createMenuPageRouter(dependencies),
+      createAccountPageRouter(dependencies),
+      createErrorHandler(dependencies.logger, sendErrorPage),
+    )
 }

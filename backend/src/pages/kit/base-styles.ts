@@ -7,6 +7,7 @@ body{display:flex;flex-direction:column;max-width:30rem;min-height:100svh;margin
 main{display:flex;flex:1;flex-direction:column;gap:12px;padding:16px}
 h1,h2,h3,p,ul,ol,figure{margin:0}
 h1{font-size:1.625rem;line-height:1.35}
+:is(:lang(ta),:lang(kn),:lang(te)) h1{font-size:1.375rem;line-height:1.5}
 h2{font-size:1.0625rem}
 img{display:block;max-width:100%}
 a{color:var(--accent)}
@@ -16,23 +17,28 @@ a{color:var(--accent)}
 
 const LAYOUT_STYLES = `
 .stack{display:flex;flex-direction:column;gap:12px}
-.centered{text-align:center}
+.centered{text-align:center;text-wrap:balance}
 .muted{color:var(--text-muted)}
 .small{font-size:.8125rem}
 .multiline{white-space:pre-line}
 .card{padding:16px;border-radius:16px;background:var(--surface);box-shadow:0 1px 2px #0000000f}
 .notice{display:flex;gap:10px;padding:12px 14px;border-radius:14px;background:var(--accent-tint);font-size:.9375rem}
 .notice .icon{margin-top:.1em;color:var(--accent)}
+.notice[role=alert]{background:var(--danger-tint)}
+.notice[role=alert] .icon{color:var(--danger)}
+.topic-title{display:flex;align-items:center;gap:12px}
 .icon{display:inline-flex;flex:none}
 .ionicon{width:1.25em;height:1.25em;fill:currentColor;stroke:currentColor}
 .ionicon-fill-none{fill:none}
 .ionicon-stroke-width{stroke-width:32px}
-.icon-circle{display:grid;flex:none;place-items:center;width:36px;height:36px;border-radius:50%;background:var(--accent-tint);color:var(--accent)}
+.icon-circle{display:grid;flex:none;place-items:center;width:36px;height:36px;border-radius:50%;background:var(--accent-tint);color:var(--accent);font-size:1rem}
 `
 
 const CONTROL_STYLES = `
 .button{display:flex;align-items:center;justify-content:center;gap:8px;width:100%;min-height:50px;padding:8px 16px;border:0;border-radius:14px;font:inherit;font-weight:700;text-align:center;text-decoration:none;cursor:pointer}
 .button:active,.row:active{opacity:.7}
+.button:disabled{cursor:progress;animation:pulse .7s infinite alternate}
+@keyframes pulse{from{opacity:.7}to{opacity:.45}}
 .primary{background:var(--primary);color:var(--on-primary)}
 .secondary{min-height:46px;background:var(--accent-tint);color:var(--accent);font-size:.9375rem;font-weight:600}
 .button-row{display:flex;flex-wrap:wrap;gap:8px}
@@ -46,18 +52,19 @@ const CONTROL_STYLES = `
 .field label{font-size:.875rem;font-weight:600}
 .field input,.field textarea{width:100%;min-height:50px;padding:12px 14px;border:1px solid var(--input-border);border-radius:14px;background:var(--surface);color:inherit;font:inherit;resize:vertical;scroll-margin:96px}
 .field ::placeholder{color:var(--text-muted)}
-.field [aria-invalid]{border-color:var(--danger);box-shadow:0 0 0 1px var(--danger)}
+.field :focus-visible{outline-offset:-1px}
+.field [aria-invalid]{border-color:var(--danger);outline-color:var(--danger)}
 .field-error{color:var(--danger);font-size:.875rem}
 `
 
 const MESSAGE_STYLES = `
-.message{display:flex;flex-direction:column;align-items:center;gap:8px;margin:auto 0;padding:32px 16px;text-align:center}
+.message{display:flex;flex-direction:column;align-items:center;gap:8px;margin:auto 0;padding:32px 16px;text-align:center;text-wrap:balance}
 .message h1{font-size:1.375rem}
 .message .button{margin-top:12px}
 .illustration{position:relative;display:grid;place-items:center;width:176px;height:176px;margin-bottom:20px;border-radius:50%;background:var(--accent-tint)}
 .illustration::before,.illustration-card{position:absolute;width:184px;height:116px;border-radius:16px}
 .illustration::before{content:"";background:var(--primary);transform:translate(-8px,8px) rotate(8deg)}
-.illustration-card{display:grid;place-items:center;background:var(--surface-inverse);color:var(--primary);font-size:44px;transform:rotate(-7deg)}
+.illustration-card{display:grid;place-items:center;background:var(--illustration);color:var(--primary);font-size:44px;transform:rotate(-7deg)}
 `
 
 const FOOTER_STYLES = `

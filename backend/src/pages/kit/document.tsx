@@ -1,13 +1,9 @@
 import { use, type ReactNode } from "react"
 
 import { COLORS } from "../../rules/design-tokens.ts"
+import { LOGO_URL } from "./brand.tsx"
 import { PageContext } from "./page-context.ts"
 import { PageFooter } from "./page-footer.tsx"
-
-// An inline icon also saves the browser's request for /favicon.ico.
-const FAVICON_URL = `data:image/svg+xml,${encodeURIComponent(
-  `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 32 32"><rect width="32" height="32" rx="8" fill="${COLORS.light["surface-inverse"]}"/><path d="M7 22a9 9 0 0 1 18 0M13 22a3 3 0 0 1 6 0" fill="none" stroke="${COLORS.light.primary}" stroke-width="3" stroke-linecap="round"/></svg>`,
-)}`
 
 type DocumentProps = {
   title: string
@@ -43,7 +39,8 @@ export function Document({
           />
         ))}
         {head}
-        <link rel="icon" href={FAVICON_URL} />
+        {/* An inline icon saves the request for /favicon.ico. */}
+        <link rel="icon" href={LOGO_URL} />
         <style dangerouslySetInnerHTML={{ __html: styles }} />
       </head>
       <body>

@@ -3,6 +3,16 @@ import type { ReactNode } from "react"
 import { Document } from "./document.tsx"
 import { Icon, type IconName } from "./icon.tsx"
 
+export function Illustration({ icon }: { icon: IconName }) {
+  return (
+    <div className="illustration">
+      <div className="illustration-card">
+        <Icon name={icon} />
+      </div>
+    </div>
+  )
+}
+
 type MessageProps = {
   icon: IconName
   title: string
@@ -16,11 +26,7 @@ export function Message({ icon, title, description, children }: MessageProps) {
   return (
     <Document title={title}>
       <div className="message">
-        <div className="illustration">
-          <div className="illustration-card">
-            <Icon name={icon} />
-          </div>
-        </div>
+        <Illustration icon={icon} />
         <h1>{title}</h1>
         <p className="muted">{description}</p>
         {children}
