@@ -1,23 +1,12 @@
 import type { RequestHandler, Response } from "express"
 import type { Dependencies } from "../dependencies.ts"
+import { sendRedirect } from "../lib/send-redirect.ts"
 import { cardStatusPage } from "../pages/card-status-page.tsx"
 import { sendPage } from "../pages/kit/send-page.ts"
 import { upiPage } from "../pages/upi-page.tsx"
 import type { Tap, TappedCard } from "../repositories/taps.repository.ts"
 import { createTapRecorder } from "../services/tap-recorder.ts"
 import { parseTapRequest } from "../services/tap-request.ts"
-
-// response.redirect would negotiate and render a body that no browser shows.
-// `location` is already percent-encoded.
-function sendRedirect(response: Response, location: string): void {
-  response
-    .writeHead(302, {
-      Location: location,
-      "Cache-Control": "no-store",
-      "Content-Length": 0,
-    })
-    .end()
-}
 
 function sendDestination(
   response: Response,
