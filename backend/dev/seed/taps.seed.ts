@@ -1,18 +1,17 @@
-import { subMinutes } from "date-fns/subMinutes"
+import { randomInt } from "node:crypto"
 import { fromZonedTime } from "date-fns-tz"
 import type { Queryable } from "../../src/lib/database.ts"
 import {
   INDIA_TIME_ZONE,
   listRecentIndiaDates,
-  toIndiaTime,
 } from "../../src/rules/india-time.ts"
 import type { SeedContext } from "./seed-context.ts"
 
 export const SEEDED_DAY_COUNT = 90
 
-// A café that opens at 07:00, with peaks at breakfast, lunch and evening chai.
+// Open from 07:00 to 22:00, with peaks at breakfast, lunch and evening chai.
 const HOUR_WEIGHTS = [
-  0, 0, 0, 0, 0, 0, 0, 3, 7, 9, 6, 5, 7, 9, 6, 4, 7, 11, 12, 9, 6, 3, 1, 0,
+  0, 0, 0, 0, 0, 0, 0, 3, 7, 9, 6, 5, 7, 9, 6, 4, 7, 11, 12, 9, 6, 3, 0, 0,
 ]
 const WEIGHTED_HOURS = HOUR_WEIGHTS.flatMap((weight, hour) =>
   Array<number>(weight).fill(hour),
@@ -27,13 +26,8 @@ export type TapPattern = {
   idleDayCount?: number
 }
 
-// Today gets a whole day's taps at any hour, so that Home has a figure to show.
-function pickEarlierTimeToday(now: Date): Date {
-  const { hour, minute } = toIndiaTime(now)
-  const spanMinutes = Math.min(hour * 60 + minute, 4 * 60)
-  return subMinutes(now, Math.random() * spanMinutes)
-}
-
+// Today gets a whole day's taps, including those of hours yet to come, so that
+// the screens look the same at any time of day.
 function generateTapTimes(
   { tapsPerDay, idleDayCount = 0 }: TapPattern,
   now: Date,
@@ -47,13 +41,10 @@ function generateTapTimes(
       const noise = 0.85 + 0.3 * Math.random()
       const length = Math.round(tapsPerDay * growth * weekdayFactor * noise)
       return Array.from({ length }, () => {
-        const hour =
-          WEIGHTED_HOURS[Math.floor(Math.random() * WEIGHTED_HOURS.length)] ??
-          12
+        const hour = WEIGHTED_HOURS[randomInt(WEIGHTED_HOURS.length)] ?? 12
         return new Date(midnightMs + (hour + Math.random()) * 3_600_000)
       })
     })
-    .map((time) => (time <= now ? time : pickEarlierTimeToday(now)))
 }
 
 /** Fills an empty tap_daily table from tap_events. */
