@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from "node:util"
 import type { Queryable } from "../lib/database.ts"
 import { NotFoundError, StaleWriteError } from "../lib/errors.ts"
+import { createPage } from "../lib/pagination.ts"
 import type { OwnerContext } from "../lib/route.ts"
 import {
   insertHistoryEntry,
@@ -122,8 +123,9 @@ export async function updateCard({
     state: body.state ?? card.state,
     updatedAt: body.updatedAt,
   })
-  if (!isSaved)
+  if (!isSaved) {
     throw new StaleWriteError(await loadCard(transaction, cardKey, now))
+  }
 
   await recordRoutingChange(transaction, card, routing, now)
   return loadCard(transaction, cardKey, now)
@@ -147,7 +149,5 @@ export async function getCardHistory({
     beforeId: query.cursor,
     limit: HISTORY_PAGE_SIZE + 1,
   })
-  const items = entries.slice(0, HISTORY_PAGE_SIZE)
-  const hasNextPage = entries.length > items.length
-  return { items, nextCursor: hasNextPage ? (items.at(-1)?.id ?? null) : null }
+  return createPage(entries, HISTORY_PAGE_SIZE, (entry) => entry.id)
 }

@@ -17,8 +17,11 @@ export const CARD_ACTIVITY_SQL = `
     sum(total) FILTER (WHERE date > $2::date - 7) AS week_total,
     max(date) < $2 - ${INACTIVE_DAY_COUNT}
       AND count(*) >= ${BASELINE_DAY_COUNT / 2}
-      AND max(max(date)) OVER (PARTITION BY owner_id)
-        >= $2 - ${INACTIVE_DAY_COUNT} AS has_stopped
+      AND EXISTS (
+        SELECT FROM tap_daily AS recent
+        WHERE recent.owner_id = tap_daily.owner_id
+          AND recent.date BETWEEN $2 - ${INACTIVE_DAY_COUNT} AND $2
+      ) AS has_stopped
   FROM tap_daily
   WHERE owner_id = ANY ($1::uuid[])
     AND date BETWEEN $2 - ${INACTIVE_DAY_COUNT + BASELINE_DAY_COUNT} AND $2
@@ -49,21 +52,15 @@ export async function listDailyTaps(
   ownerId: string,
   { from, to }: DateRange,
 ): Promise<TapDaily[]> {
-  const { rows } = await database.query<
-    Omit<TapDaily, "byHour"> & { byHour: string }
-  >(
+  const { rows } = await database.query<TapDaily>(
     `SELECT card_id AS "cardId", date, total, nfc_total AS "nfcTotal",
-       by_hour::text AS "byHour"
+       by_hour AS "byHour"
      FROM tap_daily
      WHERE owner_id = $1 AND date BETWEEN $2 AND $3
      ORDER BY date, card_id`,
     [ownerId, from, to],
   )
-  // JSON.parse reads the list in "{1,2,3}" in half the time of pg's own parser.
-  return rows.map((row) => ({
-    ...row,
-    byHour: JSON.parse(`[${row.byHour.slice(1, -1)}]`),
-  }))
+  return rows
 }
 
 export async function countTaps(
