@@ -6,7 +6,7 @@ import { createApiRouter } from "./lib/api-router.ts"
 import { NotFoundError } from "./lib/errors.ts"
 import {
   createErrorHandler,
-  sendJsonError,
+  sendNegotiatedError,
 } from "./middleware/error-handler.ts"
 import { createRequestLogger } from "./middleware/request-logger.ts"
 import { apiRoutes } from "./routes/index.ts"
@@ -40,6 +40,6 @@ export function createApp(dependencies: Dependencies): Express {
   app.use(() => {
     throw new NotFoundError("Route")
   })
-  app.use(createErrorHandler(logger, sendJsonError))
+  app.use(createErrorHandler(logger, sendNegotiatedError))
   return app
 }

@@ -1,4 +1,4 @@
-import pg from "pg"
+import { isForeignKeyViolation } from "../lib/database-errors.ts"
 import {
   ApiError,
   NotFoundError,
@@ -25,7 +25,6 @@ import type {
 } from "../schemas/menus.schemas.ts"
 
 export const MAX_MENU_COUNT = 100
-const FOREIGN_KEY_VIOLATION_SQLSTATE = "23503"
 
 async function attachMenuFiles(
   { database, dependencies, user }: OwnerContext,
@@ -90,10 +89,7 @@ export async function removeMenu({
     id: params.id,
     ownerId: user.id,
   }).catch((error: unknown) => {
-    const isInUse =
-      error instanceof pg.DatabaseError &&
-      error.code === FOREIGN_KEY_VIOLATION_SQLSTATE
-    throw isInUse
+    throw isForeignKeyViolation(error)
       ? new ApiError(409, "menu_in_use", "A card uses this menu")
       : error
   })

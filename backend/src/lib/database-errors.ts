@@ -22,7 +22,19 @@ export function isDatabaseUnavailable(error: unknown): boolean {
   )
 }
 
-/** True for SQLSTATE class 22: a value that its column's type cannot hold. */
+function hasSqlState(error: unknown, prefix: string): boolean {
+  return error instanceof pg.DatabaseError && !!error.code?.startsWith(prefix)
+}
+
+/** True for a value that its column's type cannot hold. */
 export function isDataException(error: unknown): boolean {
-  return error instanceof pg.DatabaseError && /^22/.test(error.code ?? "")
+  return hasSqlState(error, "22")
+}
+
+export function isForeignKeyViolation(error: unknown): boolean {
+  return hasSqlState(error, "23503")
+}
+
+export function isLockTimeout(error: unknown): boolean {
+  return hasSqlState(error, "55P03")
 }

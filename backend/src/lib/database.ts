@@ -1,12 +1,22 @@
 import { userInfo } from "node:os"
 import pg from "pg"
 import type { Logger } from "pino"
+import { isDatabaseUnavailable } from "./database-errors.ts"
 
 /** A pool, or the client of an open transaction. */
 export type Queryable = Pick<pg.Pool, "query">
 
-const CONNECTION_TIMEOUT_MS = 2_000
+// Each is below the app's 15 s request timeout. query_timeout is enforced by
+// the client, for a server that has stopped answering.
+const DEFAULT_TIMEOUTS_MS: pg.PoolConfig = {
+  connectionTimeoutMillis: 2_000,
+  lock_timeout: 5_000,
+  statement_timeout: 10_000,
+  query_timeout: 12_000,
+}
+
 const { DATE, INT8, TIMESTAMPTZ } = pg.types.builtins
+const INT4_ARRAY = 1007
 const parseTimestamp = pg.types.getTypeParser(TIMESTAMPTZ)
 
 // Rows use the API's representations, so a repository can return them as is.
@@ -14,6 +24,8 @@ const types = new pg.TypeOverrides()
 types.setTypeParser(DATE, (text) => text)
 types.setTypeParser(INT8, Number)
 types.setTypeParser(TIMESTAMPTZ, (text) => parseTimestamp(text).toISOString())
+// Twice as fast as pg's parser. No integer array has NULLs or two dimensions.
+types.setTypeParser(INT4_ARRAY, (text) => JSON.parse(`[${text.slice(1, -1)}]`))
 
 /** Defaults to the OS user as psql does; pg reads only the USER variable. */
 export function addDefaultDatabaseUser(databaseUrl: string): string {
@@ -31,9 +43,9 @@ export function createPool(
 ): pg.Pool {
   const pool = new pg.Pool({
     connectionString: addDefaultDatabaseUser(databaseUrl),
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
     types,
+    ...DEFAULT_TIMEOUTS_MS,
     ...options,
   })
   // An "error" event without a listener ends the process. The pool emits one
@@ -69,8 +81,13 @@ export async function withTransaction<Result>(
     client.release()
     return result
   } catch (error) {
-    // If ROLLBACK fails too, release(error) discards the connection.
-    await client.query("ROLLBACK").then(() => client.release(), client.release)
+    // ROLLBACK would queue behind an unanswered statement. Discarding the
+    // connection, which release does for a truthy argument, also rolls back.
+    if (isDatabaseUnavailable(error)) client.release(true)
+    else
+      await client
+        .query("ROLLBACK")
+        .then(() => client.release(), client.release)
     throw error
   }
 }

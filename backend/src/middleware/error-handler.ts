@@ -3,8 +3,10 @@ import type { Logger } from "pino"
 import {
   isDatabaseUnavailable,
   isDataException,
+  isLockTimeout,
 } from "../lib/database-errors.ts"
 import { ApiError, RateLimitError } from "../lib/errors.ts"
+import { sendErrorPage } from "../pages/error-page.tsx"
 
 /** The status that Express and its body parsers attach to client errors. */
 function getClientErrorStatus(error: unknown): number | undefined {
@@ -22,7 +24,7 @@ function convertToApiError(error: unknown): ApiError {
   if (clientErrorStatus || isDataException(error)) {
     return new ApiError(400, "bad_request", "Malformed path, query or body")
   }
-  if (isDatabaseUnavailable(error)) {
+  if (isDatabaseUnavailable(error) || isLockTimeout(error)) {
     return new ApiError(503, "service_unavailable", "Database is unavailable")
   }
   return new ApiError(500, "internal_error", "Unexpected server error")
@@ -51,10 +53,16 @@ export function createErrorHandler(
   }
 }
 
-export function sendJsonError(
-  { code, message, details }: ApiError,
-  _request: Request,
+/** Sends a page to a browser, and JSON to any other client. */
+export function sendNegotiatedError(
+  error: ApiError,
+  request: Request,
   response: Response,
 ): void {
-  response.type("json").json({ code, message, ...details })
+  if (request.accepts("json", "html") === "html") {
+    sendErrorPage(error, request, response)
+  } else {
+    const { code, message, details } = error
+    response.type("json").json({ code, message, ...details })
+  }
 }

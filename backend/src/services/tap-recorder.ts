@@ -1,5 +1,5 @@
-import pg from "pg"
 import type { Dependencies } from "../dependencies.ts"
+import { isLockTimeout } from "../lib/database-errors.ts"
 import { createGroupCommit } from "../lib/group-commit.ts"
 import {
   listTappedCards,
@@ -9,17 +9,9 @@ import {
 } from "../repositories/taps.repository.ts"
 
 export const MAX_QUEUED_TAP_COUNT = 1000
-const LOCK_NOT_AVAILABLE_SQLSTATE = "55P03"
 
 /** Resolves after the tap is committed, or has been logged as lost. */
 export type RecordTap = (tap: Tap) => Promise<TappedCard | undefined>
-
-function isLockTimeout(error: unknown): boolean {
-  return (
-    error instanceof pg.DatabaseError &&
-    error.code === LOCK_NOT_AVAILABLE_SQLSTATE
-  )
-}
 
 function groupByCard(taps: Tap[]): Tap[][] {
   const codes = [...new Set(taps.map((tap) => tap.code))]

@@ -24,6 +24,9 @@ export function assertResponseMatchesOpenApi(response) {
   const { method, url } = response.request
   const route = findRoute(method, url)
   if (!route || response.status === 304) return
+  // A browser gets an error as a page, which the document does not describe.
+  if (response.error && response.request.get("Accept")?.includes("text/html"))
+    return
 
   const label = `${route.operationId} ${response.status} ${response.text}`
   const documented =
