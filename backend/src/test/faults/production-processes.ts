@@ -7,13 +7,18 @@ import {
   PROCESS_SESSION_SECRET,
   startServerProcess,
 } from "../../../dev/server-process.ts"
+import { createTestClock } from "../test-clock.ts"
 import { setUpTestServer } from "../test-server.ts"
 
-/** An in-process server for arranging data, whose tokens the processes accept. */
+/**
+ * An in-process server for arranging data, which shares the processes' session
+ * secret and starts at their time.
+ */
 export function setUpFixtureServer(createOverrides = async () => ({})) {
   return setUpTestServer(async ({ config }) => ({
     ...(await createOverrides()),
     config: { ...config, sessionSecret: PROCESS_SESSION_SECRET },
+    clock: createTestClock(new Date()),
   }))
 }
 
