@@ -1,5 +1,5 @@
 import { withTransaction } from "../lib/database.ts"
-import { ApiError, NotFoundError } from "../lib/errors.ts"
+import { ApiError, DeletionPendingError, NotFoundError } from "../lib/errors.ts"
 import {
   consumeRateLimit,
   refundRateLimit,
@@ -14,6 +14,7 @@ import {
   type CardOwnership,
 } from "../repositories/card-ownership.repository.ts"
 import { replaceTimeWindows } from "../repositories/cards.repository.ts"
+import { lockOpenAccount } from "../repositories/users.repository.ts"
 import type {
   Card,
   CardActivation,
@@ -82,6 +83,9 @@ export async function activateCard(
   const now = clock.now()
 
   return withTransaction(pool, async (transaction) => {
+    if (!(await lockOpenAccount(transaction, user.id))) {
+      throw new DeletionPendingError()
+    }
     const routingContext = {
       transaction,
       ownerId: user.id,

@@ -27,6 +27,12 @@ export class NotFoundError extends ApiError {
   }
 }
 
+export class DeletionPendingError extends ApiError {
+  constructor() {
+    super(403, "deletion_pending", "deletionRequestedAt is set")
+  }
+}
+
 export class StaleWriteError extends ApiError {
   constructor(current: { updatedAt: string }) {
     super(

@@ -1,6 +1,6 @@
 import type { Request } from "express"
 import type { Dependencies } from "../dependencies.ts"
-import { ApiError } from "../lib/errors.ts"
+import { ApiError, DeletionPendingError } from "../lib/errors.ts"
 import type { Authentication } from "../lib/route.ts"
 import { verifySessionToken } from "../services/session-token.ts"
 import { findSessionUser } from "../repositories/sessions.repository.ts"
@@ -27,7 +27,7 @@ export async function authenticateRequest(
     throw new ApiError(403, "phone_not_verified", "phoneVerifiedAt is null")
   }
   if (access === "owner" && user.deletionRequestedAt) {
-    throw new ApiError(403, "deletion_pending", "deletionRequestedAt is set")
+    throw new DeletionPendingError()
   }
   return { user, sessionId }
 }

@@ -18,6 +18,8 @@ export type TappedCard = { id: string; code: string } & (
     >)
 )
 
+const DELETION_BATCH_SIZE = 20_000
+
 // $1 codes, $2 weekday, $3 minute of the day. LIMIT stops the planner from
 // turning the lateral subquery into a join that scans every card.
 const TAPPED_CARDS_CTE = `
@@ -125,4 +127,21 @@ export async function listTappedCards(
     buildLookupValues(taps, now),
   )
   return rows
+}
+
+/** Deletes in batches, so that each statement stays within its timeout. */
+export async function deleteOwnerTapEvents(
+  database: Queryable,
+  ownerId: string,
+): Promise<void> {
+  let deletedCount
+  do {
+    const result = await database.query(
+      `DELETE FROM tap_events WHERE id = ANY (ARRAY(
+         SELECT id FROM tap_events WHERE owner_id = $1 LIMIT $2
+       ))`,
+      [ownerId, DELETION_BATCH_SIZE],
+    )
+    deletedCount = result.rowCount
+  } while (deletedCount === DELETION_BATCH_SIZE)
 }

@@ -71,6 +71,21 @@ export async function setDeletionRequestedAt(
   )
 }
 
+/**
+ * Returns false if the user's deletion is pending, and otherwise keeps it from
+ * starting until the transaction ends.
+ */
+export async function lockOpenAccount(
+  transaction: Queryable,
+  userId: string,
+): Promise<boolean> {
+  const { rowCount } = await transaction.query(
+    "SELECT FROM users WHERE id = $1 AND deletion_requested_at IS NULL FOR SHARE",
+    [userId],
+  )
+  return rowCount === 1
+}
+
 export async function listUsersDueForDeletion(
   database: Queryable,
   cutoff: Date,

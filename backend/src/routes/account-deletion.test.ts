@@ -1,6 +1,20 @@
-import { beforeEach, describe, expect, it } from "vitest"
-import { purgeClosedAccounts } from "../services/account-deletion.ts"
+import { beforeEach, describe, expect, it, vi } from "vitest"
+import { withTransaction } from "../lib/database.ts"
+import { findCardOwnership } from "../repositories/card-ownership.repository.ts"
+import {
+  closeAccount,
+  purgeClosedAccounts,
+} from "../services/account-deletion.ts"
 import { createPopulatedOwner } from "../test/account.factories.ts"
+import {
+  issueCard,
+  patchCard,
+  postActivation,
+} from "../test/cards.factories.ts"
+import {
+  holdLock,
+  waitForBlockedQuery,
+} from "../test/faults/database-faults.ts"
 import { listTableNames } from "../test/test-database.ts"
 import { setUpTestServer } from "../test/test-server.ts"
 
@@ -109,5 +123,72 @@ describe("DELETE /me", () => {
       (await otherOwner.api.get(`/media/${otherOwner.records.media.key}`))
         .status,
     ).toBe(200)
+  })
+})
+
+describe("a request that races with the deletion", () => {
+  /** Sends the request after the deletion's statements and before its commit. */
+  async function sendDuringDeletion(request) {
+    const { response } = await withTransaction(
+      server.pool,
+      async (transaction) => {
+        await closeAccount(transaction, owner.id, server.clock.now())
+        const pending = { response: Promise.resolve(request) }
+        await waitForBlockedQuery(server.pool)
+        return pending
+      },
+    )
+    return response
+  }
+
+  it("cannot activate a card", async () => {
+    const { code } = await issueCard(server)
+
+    const response = await sendDuringDeletion(postActivation(owner, code))
+
+    expect(response.body.code).toBe("deletion_pending")
+  })
+
+  it("cannot edit a card", async () => {
+    const response = await sendDuringDeletion(
+      patchCard(owner, owner.records.cards, { name: "Counter" }),
+    )
+
+    expect(response.status).toBe(404)
+  })
+
+  it("has its card released if it activates the card first", async () => {
+    const { code } = await issueCard(server)
+    const releaseLock = await holdLock(
+      server.databaseUrl,
+      "SELECT FROM cards WHERE code = $1 FOR UPDATE",
+      [code],
+    )
+    const activation = Promise.resolve(postActivation(owner, code))
+    await waitForBlockedQuery(server.pool)
+    const deletion = Promise.resolve(owner.api.delete("/me"))
+    await waitForBlockedQuery(server.pool, 2)
+
+    await releaseLock()
+    await Promise.all([activation, deletion])
+
+    expect(await findCardOwnership(server.pool, code)).toMatchObject({
+      ownerId: null,
+    })
+  })
+})
+
+describe("purgeClosedAccounts", () => {
+  it("purges other accounts when one account's files cannot be deleted", async () => {
+    const otherOwner = await server.signInOwner()
+    await owner.api.delete("/me")
+    await otherOwner.api.delete("/me")
+    vi.spyOn(server.mediaStore, "deleteOwnerFiles").mockRejectedValueOnce(
+      new Error("EIO"),
+    )
+
+    await purgeAfterDays(7)
+
+    expect((await server.pool.query("SELECT FROM users")).rowCount).toBe(1)
   })
 })

@@ -6,6 +6,10 @@ import {
   createCard,
   issueCard,
 } from "../test/cards.factories.ts"
+import {
+  holdLock,
+  waitForBlockedQuery,
+} from "../test/faults/database-faults.ts"
 import { PUBLIC_BASE_URL, setUpTestServer } from "../test/test-server.ts"
 
 const UNKNOWN_CODE = "7KQ4M2XD9RTA"
@@ -159,10 +163,19 @@ describe("POST /cards", () => {
       Array.from({ length: 6 }, () => server.signInOwner()),
     )
 
-    const responses = await Promise.all(
+    // The lock holds every request between its look-up and its claim.
+    const releaseLock = await holdLock(
+      server.databaseUrl,
+      "SELECT FROM cards FOR UPDATE",
+    )
+    const pendingResponses = Promise.all(
       accounts.map((account) => postCode("/cards", code, account)),
     )
+    await waitForBlockedQuery(server.pool, accounts.length)
 
+    await releaseLock()
+
+    const responses = await pendingResponses
     const outcomes = responses.map(({ ok, body }) => (ok ? "won" : body.code))
     expect(outcomes.sort()).toEqual([...Array(5).fill("owned_other"), "won"])
   })

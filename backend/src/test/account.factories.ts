@@ -7,7 +7,7 @@ import {
   tapCard,
 } from "./cards.factories.ts"
 import { createEnquiry } from "./enquiries.factories.ts"
-import { uploadPhoto } from "./media.factories.ts"
+import { uploadPdf, uploadPhoto } from "./media.factories.ts"
 import { createMenu } from "./menus.factories.ts"
 import { createProfile } from "./profiles.factories.ts"
 
@@ -33,7 +33,7 @@ export async function createPopulatedOwner(server) {
   const profile = await createProfile(owner, {
     photoKeys: [await uploadPhoto(owner)],
   })
-  const menu = await createMenu(owner)
+  const menu = await createMenu(owner, { mediaKeys: [await uploadPdf(owner)] })
   const card = await createCard(server, owner, {
     destType: "profile",
     profileId: profile.id,
@@ -61,6 +61,11 @@ export async function createPopulatedOwner(server) {
     plan: "Business",
     endsAt: now.toISOString(),
   })
+
+  await server.pool.query(
+    "INSERT INTO unread_sms_attempts VALUES ($1, current_date, 1)",
+    [owner.id],
+  )
 
   const records = {
     cards: editedCard.body,

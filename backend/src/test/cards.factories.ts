@@ -13,20 +13,20 @@ export async function issueCard(server, options = {}) {
   return card
 }
 
+export function postActivation(owner, code, fields = {}) {
+  return owner.api.post("/cards").send({
+    code,
+    name: "Front door",
+    destType: "website",
+    destValue: "https://example.in/",
+    ...fields,
+  })
+}
+
 /** Issues a card and activates it through the API. */
 export async function createCard(server, owner, fields = {}) {
   const { code } = await issueCard(server)
-  const response = await owner.api
-    .post("/cards")
-    .send({
-      code,
-      name: "Front door",
-      destType: "website",
-      destValue: "https://example.in/",
-      ...fields,
-    })
-    .expect(201)
-  return response.body
+  return (await postActivation(owner, code, fields).expect(201)).body
 }
 
 export function patchCard(owner, card, changes) {
