@@ -22,6 +22,12 @@ async function saveUpiDestination({ app, page }, upiId) {
   await app.pressButton("Save")
 }
 
+/** Lets the server handle the request, then fails it in the browser. */
+async function loseResponse(route) {
+  await route.fetch()
+  await route.abort()
+}
+
 test("acceptance check 1: a new account's Cards tab shows the empty state", async ({
   app,
   page,
@@ -140,6 +146,28 @@ test("acceptance check 11: an offline rename applies locally and syncs after rec
   await context.setOffline(false)
   await expect.poll(() => findCard(api, "Till")).toBeDefined()
   await expect(page.getByText("Not live yet")).toHaveCount(0)
+})
+
+test("a correction after a lost activation response reaches the server", async ({
+  app,
+  page,
+  backend,
+}) => {
+  const [card] = await listUnassignedCards(backend, "nfc_card")
+  const api = await app.signIn("empty", "/activate")
+  await app.scanQr(card.url)
+  await page.getByLabel("Card name").fill("Mirror")
+  await page.getByLabel("Review link").fill("example.in/revew")
+  await page.route(`${backend.url}/cards`, loseResponse, { times: 1 })
+  await app.pressButton("Activate card")
+  await page.getByText("Check your connection").waitFor()
+  await page.getByLabel("Review link").fill("example.in/review")
+
+  await app.pressButton("Activate card")
+
+  await expect
+    .poll(() => findCard(api, "Mirror"))
+    .toMatchObject({ destValue: "https://example.in/review" })
 })
 
 test("a destination changes in five presses from Home", async ({

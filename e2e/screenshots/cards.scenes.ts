@@ -1,4 +1,8 @@
-import { findCard, listUnassignedCards } from "../support/cards.ts"
+import {
+  activateWebsiteCard,
+  findCard,
+  listUnassignedCards,
+} from "../support/cards.ts"
 import { test } from "../support/test.ts"
 
 async function openCard(app, signInToApi, name) {
@@ -106,6 +110,59 @@ test("activation", async ({ app, page, backend, context, t, capture }) => {
   await capture("activation-camera-denied")
 })
 
+test("one card on a poor connection", async ({
+  app,
+  page,
+  backend,
+  context,
+  signInToApi,
+  t,
+  capture,
+}) => {
+  const card = await activateWebsiteCard(await signInToApi("empty"), backend)
+  await app.signIn("empty", "/cards")
+  await page.getByText(card.name).last().waitFor()
+  await capture("cards-single")
+
+  await page.getByRole("button", { name: card.name }).last().click()
+  await page.getByText(t("cardDetail.chart.empty")).waitFor()
+  await context.setOffline(true)
+  await app.pressButton(t("cards.pause"))
+  await app.pressButton(t("cards.pause"))
+  await capture("card-pending")
+
+  await context.setOffline(false)
+  await app.open("/check-cards")
+  await app.scanQr(card.url)
+  await page.getByText(t("checkCards.complete")).waitFor()
+  await capture("check-cards-complete")
+})
+
+test("activation on a poor connection", async ({
+  app,
+  page,
+  backend,
+  t,
+  capture,
+}) => {
+  const [card] = await listUnassignedCards(backend, "nfc_card")
+  await app.signIn("empty", "/activate")
+  await page.route(`${backend.url}/cards/activate`, (route) => route.abort(), {
+    times: 1,
+  })
+  await app.scanQr(card.url)
+  await page.getByText(t("activation.failed")).waitFor()
+  await capture("activation-lookup-failed")
+
+  await app.pressButton(t("common.retry"))
+  await getField(page, t("cardDetail.nameLabel")).fill("Mirror")
+  await chooseType(page, t("destination.types.whatsapp"))
+  await page.route(`${backend.url}/cards`, (route) => route.abort())
+  await app.pressButton(t("cards.activate"))
+  await page.getByText(t("errors.unreachable")).waitFor()
+  await capture("activation-save-failed")
+})
+
 test("card detail", async ({ app, page, signInToApi, t, capture }) => {
   await openCard(app, signInToApi, "Front door")
   await page.getByText(t("cardHistory.title")).waitFor()
@@ -140,7 +197,7 @@ test("card states", async ({ app, page, backend, signInToApi, t, capture }) => {
   await capture("card-suspended")
 
   await openCard(app, signInToApi, "Table 6")
-  await page.getByText(t("cardDetail.inactive.title")).waitFor()
+  await page.getByText(t("cardDetail.inactive.message")).waitFor()
   await capture("card-inactive")
 
   await app.pressButton(t("menus.replaceFiles"))

@@ -79,6 +79,22 @@ describe("scanning a card", () => {
     expect(await screen.findByText("Open this card")).toBeOnTheScreen()
   })
 
+  it("passes the code of another account's card to support", async () => {
+    const { adapters, getCurrentRoute } = await renderActivation({
+      routes: {
+        "POST /cards/activate": createErrorResponse(409, "owned_other"),
+      },
+    })
+    await scanQrCode(adapters, FIRST_LINK)
+
+    await pressButton("Contact support")
+
+    expect(getCurrentRoute()).toMatchObject({
+      name: "NewSupportRequest",
+      params: { category: "card", subject: "7KQ4-M2XD-9RTA" },
+    })
+  })
+
   it("retries an unanswered lookup without another scan", async () => {
     const { api, adapters } = await renderActivation()
     api.loseNextResponse()

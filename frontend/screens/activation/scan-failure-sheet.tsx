@@ -4,18 +4,21 @@ import type { TFunction } from "i18next"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { BottomSheet } from "@/components/bottom-sheet"
-import { Button } from "@/components/button"
+import { Button, type Action } from "@/components/button"
 import { IconTile } from "@/components/icon-tile"
 import { Text } from "@/components/text"
 import { useCards } from "@/services/api/cards"
 import { getErrorMessage } from "@/services/api/error-message"
-import { ApiError, NetworkError } from "@/services/api/errors"
+import { ApiError } from "@/services/api/errors"
 
 const REJECTION_APPEARANCES = {
   unknown_card: { icon: "help-circle", tone: "amber" },
   owned_other: { icon: "lock-closed", tone: "red" },
   owned_self: { icon: "checkmark-circle", tone: "green" },
 } as const
+
+/** Rejections that only support can resolve. */
+const SUPPORT_CODES = ["unknown_card", "owned_other"]
 
 /** `code` is null when the QR holds no card code. */
 export type ScanFailure = { code: null } | { code: string; error: Error }
@@ -66,8 +69,36 @@ export function ScanFailureSheet({
   const navigation = useNavigation()
   const ownCard = useCards().data?.find(({ code }) => code === failure.code)
   const { appearance, title, advice } = describeFailure(failure, t)
-  const isRetryable =
-    failure.code !== null && failure.error instanceof NetworkError
+
+  function getRemedy(): Action | undefined {
+    if (failure.code === null) return undefined
+    const { code, error } = failure
+    if (ownCard) {
+      return {
+        label: t("activation.openCard"),
+        onPress: () =>
+          navigation.dispatch(
+            StackActions.replace("CardDetail", { cardId: ownCard.id }),
+          ),
+      }
+    }
+    if (error instanceof ApiError && SUPPORT_CODES.includes(error.code)) {
+      return {
+        label: t("cards.contactSupport"),
+        onPress: () =>
+          navigation.navigate("NewSupportRequest", {
+            category: "card",
+            subject: formatCardCode(code),
+          }),
+      }
+    }
+    return {
+      label: t("common.retry"),
+      isBusy: isRetrying,
+      onPress: () => onRetry(code),
+    }
+  }
+  const remedy = getRemedy()
 
   return (
     <BottomSheet
@@ -76,27 +107,11 @@ export function ScanFailureSheet({
       title={title}
       footer={
         <>
-          {ownCard && (
-            <Button
-              label={t("activation.openCard")}
-              onPress={() =>
-                navigation.dispatch(
-                  StackActions.replace("CardDetail", { cardId: ownCard.id }),
-                )
-              }
-            />
-          )}
-          {isRetryable && !ownCard && (
-            <Button
-              label={t("common.retry")}
-              isBusy={isRetrying}
-              onPress={() => onRetry(failure.code)}
-            />
-          )}
+          {remedy && <Button {...remedy} />}
           <Button
             label={t("activation.scanAgain")}
             icon="scan-outline"
-            variant={ownCard || isRetryable ? "secondary" : "primary"}
+            variant={remedy ? "secondary" : "primary"}
             onPress={onClose}
           />
         </>

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native"
+import { formatCardCode } from "@rules/card-code"
 import { useTranslation } from "react-i18next"
 import { Notice } from "@/components/notice"
 import { listCardDestinations } from "@/lib/card-destinations"
@@ -25,8 +26,12 @@ export function CardNotice({ card }: { card: Card }) {
           reason: card.suspensionReason,
         })}
         action={{
-          label: t("cardDetail.suspended.action"),
-          onPress: () => navigation.navigate("NewSupportRequest"),
+          label: t("cards.contactSupport"),
+          onPress: () =>
+            navigation.navigate("NewSupportRequest", {
+              category: "card",
+              subject: formatCardCode(card.code),
+            }),
         }}
       />
     )

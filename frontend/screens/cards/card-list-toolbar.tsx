@@ -2,7 +2,6 @@ import { useNavigation } from "@react-navigation/native"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { Button } from "@/components/button"
-import { CompactButton } from "./compact-button"
 import type { CardSelection } from "./use-card-selection"
 
 type CardListToolbarProps = { visibleIds: string[]; selection: CardSelection }
@@ -40,19 +39,19 @@ export function CardListToolbar({
   }
 
   return (
-    <View className="-my-1 flex-row items-center justify-between">
+    <View className="-my-1 flex-row flex-wrap items-center justify-between">
       <Button
         label={t("checkCards.title")}
         icon="shield-checkmark-outline"
         variant="text"
         size="small"
-        className="shrink"
         onPress={() => navigation.navigate("CheckCards")}
       />
-      <CompactButton
+      <Button
         label={t("cards.selection.start")}
         icon="checkmark-circle-outline"
         variant="text"
+        size="small"
         onPress={() => setSelectedIds([])}
       />
     </View>

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native"
+import { BackHandler } from "react-native"
 import {
   buildCard,
   buildStandee,
@@ -146,6 +147,17 @@ describe("editing many cards", () => {
     expect(screen.getByRole("checkbox", { checked: true })).toHaveTextContent(
       /Table 2/,
     )
+  })
+
+  it("ends the selection on Android back", async () => {
+    await renderCards()
+    const addListener = jest.spyOn(BackHandler, "addEventListener")
+    await pressButton("Select")
+    const [, handleBackPress] = addListener.mock.lastCall
+
+    act(() => void handleBackPress())
+
+    expect(screen.queryAllByRole("checkbox")).toEqual([])
   })
 
   it("changes the destination of only the filtered cards", async () => {

@@ -7,7 +7,7 @@ import { ListSkeleton } from "@/components/skeleton"
 import { useCards } from "@/services/api/cards"
 import { BulkActions } from "./bulk-actions"
 import { CardList } from "./card-list"
-import { CompactButton } from "./compact-button"
+import { HeaderButton } from "./header-button"
 import { NoCardsState } from "./no-cards-state"
 import { useCardSelection } from "./use-card-selection"
 
@@ -41,10 +41,9 @@ export function CardsScreen() {
     <Screen
       title={t("cards.title")}
       headerAction={
-        <CompactButton
+        <HeaderButton
           label={selectedCards ? t("common.cancel") : t("cards.activate")}
           icon={selectedCards ? "close" : "add"}
-          variant="inverse"
           onPress={selectedCards ? stopSelecting : openActivation}
         />
       }

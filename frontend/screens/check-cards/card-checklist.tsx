@@ -12,7 +12,7 @@ import { Text } from "@/components/text"
 import { sortCardsByName } from "@/lib/card-search"
 import type { Card } from "@/services/api/cards"
 import { CheckResult } from "./check-result"
-import { useCardChecklist } from "./use-card-checklist"
+import type { Checklist } from "./use-card-checklist"
 
 function CheckMark({ isChecked }: { isChecked: boolean }) {
   const { t } = useTranslation()
@@ -29,7 +29,9 @@ function CheckMark({ isChecked }: { isChecked: boolean }) {
   )
 }
 
-export function CardChecklist({ cards }: { cards: Card[] }) {
+type CardChecklistProps = { cards: Card[]; checklist: Checklist }
+
+export function CardChecklist({ cards, checklist }: CardChecklistProps) {
   const { t } = useTranslation()
   const {
     latestCheck,
@@ -37,7 +39,7 @@ export function CardChecklist({ cards }: { cards: Card[] }) {
     warningCount,
     recordScan,
     restartChecklist,
-  } = useCardChecklist(cards)
+  } = checklist
   const isChecked = (card: Card) => checkedIds.has(card.id)
   const remainingFirst = sortCardsByName(cards).sort(
     (a, b) => Number(isChecked(a)) - Number(isChecked(b)),
@@ -66,7 +68,7 @@ export function CardChecklist({ cards }: { cards: Card[] }) {
           />
         )}
       </View>
-      {checkedIds.size === cards.length && (
+      {checklist.isComplete && (
         <Notice
           tone={warningCount > 0 ? "warning" : "success"}
           icon={warningCount > 0 ? "warning" : "shield-checkmark"}

@@ -100,8 +100,11 @@ describe("Check my cards", () => {
     },
   )
 
-  it("clears the checklist on Start again", async () => {
-    await scanInOrder([TABLE_4_LINK, TABLE_5_LINK])
+  it.each([
+    ["a partial", [TABLE_4_LINK]],
+    ["a complete", [TABLE_4_LINK, TABLE_5_LINK]],
+  ])("clears %s checklist on Start again", async (_description, links) => {
+    await scanInOrder(links)
 
     await pressButton("Start again")
 

@@ -8,6 +8,8 @@ function isWarning({ kind }: CardCheck<Card>): boolean {
   return kind !== "own_card" && kind !== "own_upi"
 }
 
+export type Checklist = ReturnType<typeof useCardChecklist>
+
 /** Stores only what was scanned, so results follow changes to `cards`. */
 export function useCardChecklist(cards: Card[]) {
   const { publicBaseUrl } = useCurrentUser()
@@ -16,14 +18,14 @@ export function useCardChecklist(cards: Card[]) {
 
   const checkText = (text: string) => checkScannedQr(text, cards, publicBaseUrl)
   const checks = scannedTexts.map(checkText)
+  const checkedIds = new Set(
+    checks.flatMap((check) => (check.kind === "own_card" ? check.card.id : [])),
+  )
 
   return {
     latestCheck: checks.at(-1),
-    checkedIds: new Set(
-      checks.flatMap((check) =>
-        check.kind === "own_card" ? check.card.id : [],
-      ),
-    ),
+    checkedIds,
+    isComplete: checkedIds.size === cards.length,
     warningCount: checks.filter(isWarning).length,
     recordScan(text: string) {
       haptics.play(isWarning(checkText(text)) ? "error" : "success")

@@ -16,7 +16,7 @@ export function DestinationTypePicker({
   onChange,
 }: DestinationTypePickerProps) {
   const { t } = useTranslation()
-  const hasFourColumns = useHasShortLabels()
+  const hasShortLabels = useHasShortLabels()
 
   return (
     <View
@@ -31,10 +31,7 @@ export function DestinationTypePicker({
             ? t("destination.reviewShort")
             : t(`destination.types.${type}`)
         return (
-          <View
-            key={type}
-            className={`p-1 ${hasFourColumns ? "min-w-[25%]" : "min-w-[33.3%]"}`}
-          >
+          <View key={type} className="min-w-[25%] p-1">
             <Touchable
               role="radio"
               aria-label={label}
@@ -48,7 +45,7 @@ export function DestinationTypePicker({
             >
               <DestinationIcon type={type} size={36} />
               <Text
-                variant={hasFourColumns ? "label" : "caption"}
+                variant={hasShortLabels ? "label" : "caption"}
                 weight="semibold"
                 color="text"
                 className="text-center"

@@ -6,14 +6,12 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { Button } from "@/components/button"
 import { FormField } from "@/components/form-field"
-import { useToast } from "@/components/toast"
 import type { DestinationFormValues } from "./destination-form"
 import { DestinationTextField } from "./destination-text-field"
 import { PaymentQrSheet } from "./payment-qr-sheet"
 
 export function UpiFields() {
   const { t } = useTranslation()
-  const toast = useToast()
   const { control, setValue, clearErrors } =
     useFormContext<DestinationFormValues>()
   const [isScanning, setIsScanning] = useState(false)
@@ -24,11 +22,17 @@ export function UpiFields() {
     setValue("merchant", payee)
     clearErrors(["upi", "payeeName"])
     setIsScanning(false)
-    toast.showSuccess(t("destination.paymentQr.filled"))
   }
 
   return (
     <View className="gap-3">
+      <Button
+        label={t("destination.paymentQr.action")}
+        icon="scan-outline"
+        variant="secondary"
+        size="small"
+        onPress={() => setIsScanning(true)}
+      />
       <DestinationTextField type="upi" />
       <FormField
         control={control}
@@ -36,13 +40,6 @@ export function UpiFields() {
         label={t("destination.payeeName")}
         autoCapitalize="words"
         characterLimit={PAYEE_NAME_MAX_LENGTH}
-      />
-      <Button
-        label={t("destination.paymentQr.action")}
-        icon="scan-outline"
-        variant="secondary"
-        size="small"
-        onPress={() => setIsScanning(true)}
       />
       {isScanning && (
         <PaymentQrSheet

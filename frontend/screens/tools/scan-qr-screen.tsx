@@ -5,8 +5,8 @@ import { QrScanner } from "@/components/qr-scanner"
 import { Screen } from "@/components/screen"
 import { Surface } from "@/components/surface"
 import { Text } from "@/components/text"
-import { ScanSummary } from "./scan-summary"
 import { useCopyText } from "@/components/use-copy-text"
+import { ScanSummary } from "./scan-summary"
 
 export function ScanQrScreen() {
   const { t } = useTranslation()
