@@ -153,6 +153,15 @@ describe("protected UPI changes", () => {
     await waitForPatch(api, buildUpiDestination("new@okbank"))
   })
 
+  it("saves nothing when the new payee is declined", async () => {
+    const { api } = await saveNewUpiId()
+
+    await pressButton("Cancel")
+
+    expect(screen.getByLabelText("UPI ID")).toHaveDisplayValue("new@okbank")
+    expect(listCardPatches(api)).toEqual([])
+  })
+
   it.each(["cancelled", "failed"])(
     "keeps the form open and saves nothing when authentication is %s",
     async (result) => {
