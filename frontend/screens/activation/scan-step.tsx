@@ -109,6 +109,7 @@ export function ScanStep({
           message={t("activation.offline.message")}
           action={{
             label: t("common.retry"),
+            icon: "refresh",
             onPress: refetchCards,
             isBusy: isFetchingCards,
           }}

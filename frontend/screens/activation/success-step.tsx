@@ -40,7 +40,7 @@ export function SuccessStep({
     >
       <View className="grow justify-center gap-3">
         <View className="items-center gap-1 px-2 pb-3">
-          <View className="mb-2 rounded-full bg-success/15 p-3">
+          <View className="mb-2 h-20 w-20 items-center justify-center rounded-full bg-success/15">
             <Icon name="checkmark-circle" size={52} color="success" />
           </View>
           <Text role="heading" variant="heading" className="text-center">

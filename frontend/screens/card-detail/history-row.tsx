@@ -39,6 +39,7 @@ export function HistoryRow({ entry, isCurrent, onRestore }: HistoryRowProps) {
             })}
             variant="secondary"
             size="small"
+            className="px-3"
             onPress={onRestore}
           />
         )

@@ -100,6 +100,16 @@ describe("Check my cards", () => {
     },
   )
 
+  it("does not show the previous visit's result when reopened", async () => {
+    const { navigationRef } = await scanInOrder([TABLE_4_LINK])
+    await pressButton("Back")
+
+    await act(async () => navigationRef.navigate("Subject"))
+
+    await screen.findByText("1 of 2 checked")
+    expect(screen.queryByText("Table 4 is yours")).toBeNull()
+  })
+
   it.each([
     ["a partial", [TABLE_4_LINK]],
     ["a complete", [TABLE_4_LINK, TABLE_5_LINK]],

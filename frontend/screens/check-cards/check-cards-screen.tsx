@@ -12,7 +12,7 @@ export function CheckCardsScreen() {
   const { t } = useTranslation()
   const cardsQuery = useCards()
   const checklist = useCardChecklist(cardsQuery.data ?? [])
-  const isInProgress = checklist.latestCheck && !checklist.isComplete
+  const isInProgress = checklist.isStarted && !checklist.isComplete
   const isEmpty = cardsQuery.data?.length === 0
 
   return (

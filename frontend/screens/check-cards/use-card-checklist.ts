@@ -1,3 +1,4 @@
+import { useState } from "react"
 import { checkScannedQr, type CardCheck } from "@/lib/card-check"
 import { useAdapters } from "@/providers/adapters-provider"
 import { useCurrentUser } from "@/services/api/account"
@@ -15,6 +16,8 @@ export function useCardChecklist(cards: Card[]) {
   const { publicBaseUrl } = useCurrentUser()
   const { haptics } = useAdapters()
   const { scannedTexts, appendText, clearTexts } = useScannedTexts()
+  // A result from an earlier visit would seem to describe the QR in view.
+  const [hasNewScan, setHasNewScan] = useState(false)
 
   const checkText = (text: string) => checkScannedQr(text, cards, publicBaseUrl)
   const checks = scannedTexts.map(checkText)
@@ -23,13 +26,15 @@ export function useCardChecklist(cards: Card[]) {
   )
 
   return {
-    latestCheck: checks.at(-1),
+    latestCheck: hasNewScan ? checks.at(-1) : undefined,
+    isStarted: checks.length > 0,
     checkedIds,
     isComplete: checkedIds.size === cards.length,
     warningCount: checks.filter(isWarning).length,
     recordScan(text: string) {
       haptics.play(isWarning(checkText(text)) ? "error" : "success")
       appendText(text)
+      setHasNewScan(true)
     },
     restartChecklist: clearTexts,
   }
