@@ -34,6 +34,12 @@ it.each([
   expect(names).toEqual([expectedName])
 })
 
+it("finds a name that was typed with a zero-width joiner", () => {
+  const contact = buildContact({ name: "लक्ष्\u200dमी" })
+
+  expect(searchContacts([contact], "लक्ष्मी")).toEqual([contact])
+})
+
 it("returns every contact for a blank query", () => {
   expect(searchContacts(contacts, " ")).toEqual(contacts)
 })

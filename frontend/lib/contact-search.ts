@@ -9,7 +9,8 @@ type SearchableContact = {
 }
 
 const DIALLING_PREFIX_PATTERN = /^(?:\+91|0091|91(?=0?\d{10}$))?0*/
-const LATIN_ACCENT_PATTERN = /[\u0300-\u036f]/g
+// Latin accents, and the invisible joiners that only some Indic keyboards type.
+const IGNORED_MARK_PATTERN = /[\u0300-\u036f]|\u200c|\u200d/g
 
 // Cached by object, so a keystroke normalises only the query, and an edit only
 // the edited contact.
@@ -17,7 +18,7 @@ const searchTextByContact = new WeakMap<SearchableContact, string>()
 
 function normalizeSearchText(text: string): string {
   return convertToAsciiDigits(text.normalize("NFD"))
-    .replace(LATIN_ACCENT_PATTERN, "")
+    .replace(IGNORED_MARK_PATTERN, "")
     .toLowerCase()
 }
 

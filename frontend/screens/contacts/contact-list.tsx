@@ -11,10 +11,9 @@ import type { Contact } from "@/services/api/contacts"
 
 import { ContactRow } from "./contact-row"
 
-// A keystroke can replace every rendered row, so a search renders few beyond
-// the viewport. Browsing renders more, which keeps fast scrolling free of gaps.
-const SEARCH_DRAW_DISTANCE = 40
-const BROWSE_DRAW_DISTANCE = 250
+// FlashList's default on a phone. Its default in a browser is twice as far,
+// and a keystroke can redraw every rendered row.
+const DRAW_DISTANCE = 250
 
 type ContactListProps = { contacts: Contact[]; onRefresh: () => unknown }
 
@@ -41,9 +40,7 @@ export function ContactList({ contacts, onRefresh }: ContactListProps) {
         )}
         onRefresh={onRefresh}
         scrollResetKey={deferredQuery}
-        drawDistance={
-          deferredQuery ? SEARCH_DRAW_DISTANCE : BROWSE_DRAW_DISTANCE
-        }
+        drawDistance={DRAW_DISTANCE}
         empty={
           <EmptyState
             illustration="search"
