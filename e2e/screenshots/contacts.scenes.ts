@@ -16,6 +16,10 @@ test("contact list and detail", async ({ app, page, t, capture }) => {
   await capture("contacts-form-errors")
 
   await app.open("/contacts")
+  await app.pressButton(t("contacts.export.title"))
+  await capture("contacts-export-menu")
+  await app.pressButton(t("common.close"))
+
   await page.getByRole("searchbox").fill("xyz")
   await capture("contacts-no-results")
   await page.getByRole("searchbox").fill("anita")
@@ -50,6 +54,7 @@ test("contact with a card photo", async ({ app, page, t, capture }) => {
   await app.pressButton(t("contacts.form.save"))
   await page.getByRole("searchbox").waitFor()
   await page.getByText("Sunil Deshpande").click()
+  await page.getByText(t("contacts.saved")).waitFor({ state: "hidden" })
   await page.getByText(t("contacts.card.private")).scrollIntoViewIfNeeded()
   await capture("contacts-detail-photo")
 

@@ -129,6 +129,11 @@ test("new profile with uploads and offline", async ({
   await capture("profiles-editor-upload-failed")
   await app.pressButton(t("media.removePhoto", { number: 1 }))
 
+  await page.getByText(t("media.addPdf")).click()
+  await scrollToTop(page.getByText(t("profiles.links.title"), { exact: true }))
+  await capture("profiles-editor-brochure-failed")
+  await app.pressButton(t("media.removePdf"))
+
   await app.pressButton(t("profiles.publish"))
   await capture("profiles-offline")
   await app.pressButton(t("profiles.showQr"))

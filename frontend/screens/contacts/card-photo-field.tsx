@@ -32,7 +32,9 @@ export function CardPhotoField({
 
   return (
     <View className="gap-2">
-      <Text variant="label">{t("contacts.card.photo")}</Text>
+      <Text variant="label" color="text-muted">
+        {t("contacts.card.photo")}
+      </Text>
       {newPhoto && <LocalCardPhoto photo={newPhoto} />}
       {!newPhoto && savedKey && <SavedCardPhoto mediaKey={savedKey} />}
       <ButtonRow>

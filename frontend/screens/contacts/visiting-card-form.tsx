@@ -2,6 +2,7 @@ import { useState } from "react"
 import { useForm } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 
+import { useConfirmDiscard } from "@/components/discard-guard"
 import { Notice } from "@/components/notice"
 import { Screen } from "@/components/screen"
 import {
@@ -34,6 +35,7 @@ export function VisitingCardForm({
   const [defaultValues] = useState(() => parseVisitingCard(lines))
   const form = useForm({ defaultValues })
   const { isDirty } = form.formState
+  const confirmDiscard = useConfirmDiscard()
   const { takePhoto } = useCardPhotoActions(onRetake)
   const { saveContact, contactId } = useContactSaving({
     isDirty: isDirty || lines.length > 0,
@@ -47,9 +49,9 @@ export function VisitingCardForm({
     form.setValue(field, value, { shouldDirty: true, shouldValidate: true })
   }
 
-  const retakeAction = {
-    label: t("contacts.card.retake"),
-    onPress: takePhoto.onPress,
+  async function retakePhoto() {
+    // A new photo resets the form.
+    if (!isDirty || (await confirmDiscard())) await takePhoto.onPress()
   }
 
   return (
@@ -72,8 +74,7 @@ export function VisitingCardForm({
           tone="warning"
           title={t("contacts.card.noText.title")}
           message={t("contacts.card.noText.message")}
-          // A new photo resets the form, which would discard typed text.
-          action={isDirty ? undefined : retakeAction}
+          action={{ label: t("contacts.card.retake"), onPress: retakePhoto }}
         />
       )}
       <ContactFormFields form={form} contactId={contactId} />

@@ -2,7 +2,7 @@ import { screen, waitFor } from "@testing-library/react-native"
 
 import { createFakeAdapters } from "@/dev/fakes/fake-adapters"
 import { createContactRoutes } from "@/test/contacts"
-import { pressButton } from "@/test/interactions"
+import { fillField, pressButton } from "@/test/interactions"
 import { renderScreen } from "@/test/render"
 
 import { VisitingCardScreen } from "./visiting-card-screen"
@@ -74,6 +74,15 @@ it("reads a new photo of an unreadable card", async () => {
   await pressButton("Take another photo")
 
   expect(await screen.findByDisplayValue("98220 12345")).toBeOnTheScreen()
+})
+
+it("asks before a new photo discards typed text", async () => {
+  await renderReview({ lines: [] })
+  await fillField("Name", "Anita")
+
+  await pressButton("Take another photo")
+
+  expect(screen.getByText("Discard your changes?")).toBeOnTheScreen()
 })
 
 it("saves the contact with its uploaded photo", async () => {
