@@ -47,8 +47,10 @@ describe("createNotifications", () => {
     ["tapsDigest", "taps_digest"],
     ["orderUpdates", "order_update"],
     ["membershipReminders", "membership_reminder"],
+    ["membershipReminders", "membership_updated"],
     ["supportReplies", "support_reply"],
-  ])("stores nothing when %s is off", async (preferenceKey, type) => {
+    ["supportReplies", "support_closed"],
+  ])("with %s off, stores no %s", async (preferenceKey, type) => {
     await owner.api
       .patch("/me")
       .send({ notifPrefs: { [preferenceKey]: false } })
