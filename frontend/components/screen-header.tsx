@@ -45,7 +45,7 @@ export function ScreenHeader({
             role="heading"
             variant={isLarge ? "title" : "screenTitle"}
             numberOfLines={2}
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={isLarge ? 1.15 : 1.3}
           >
             {title}
           </Text>

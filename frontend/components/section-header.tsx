@@ -11,7 +11,7 @@ type SectionHeaderProps = {
 export function SectionHeader({ title, action }: SectionHeaderProps) {
   return (
     <View className="-mb-2 min-h-11 flex-row items-center gap-3">
-      <Text role="heading" variant="section" className="flex-1">
+      <Text role="heading" variant="section" className="flex-1 py-1.5">
         {title}
       </Text>
       {action && (

@@ -1,4 +1,3 @@
-import { LANGUAGE_NAMES } from "@rules/languages"
 import { ASSISTANT_QUESTION_CONSTRAINTS } from "@rules/support-limits"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
@@ -6,12 +5,12 @@ import { Keyboard, View } from "react-native"
 import { Button } from "@/components/button"
 import { useConfirm } from "@/components/confirm"
 import { IconButton } from "@/components/icon-button"
-import { LanguageSheet } from "@/components/language-sheet"
 import { MessageComposer } from "@/components/message-composer"
 import { Screen } from "@/components/screen"
 import type { ScreenProps } from "@/navigation/route-params"
 import { useLanguage } from "@/providers/language-provider"
 import { useChatActions, useStoredChat } from "@/services/api/assistant"
+import { AnswerLanguageButton } from "./answer-language-button"
 import { ChatThread } from "./chat-thread"
 import { ChatWelcome } from "./chat-welcome"
 import { TypingIndicator } from "./typing-indicator"
@@ -25,7 +24,6 @@ export function AssistantScreen({ navigation }: ScreenProps<"Assistant">) {
   const language = chat?.language ?? appLanguage
   const actions = useChatActions(language)
   const [draft, setDraft] = useState("")
-  const [isLanguageSheetVisible, setIsLanguageSheetVisible] = useState(false)
 
   const messages = chat?.messages ?? []
   const hasMessages = messages.length > 0
@@ -58,16 +56,7 @@ export function AssistantScreen({ navigation }: ScreenProps<"Assistant">) {
           onPress={clearChat}
         />
       )}
-      <Button
-        variant="inverse"
-        size="small"
-        icon="language"
-        label={LANGUAGE_NAMES[language]}
-        accessibilityLabel={t("assistant.answerLanguage", {
-          language: LANGUAGE_NAMES[language],
-        })}
-        onPress={() => setIsLanguageSheetVisible(true)}
-      />
+      <AnswerLanguageButton value={language} onChange={actions.setLanguage} />
     </View>
   )
 
@@ -116,12 +105,6 @@ export function AssistantScreen({ navigation }: ScreenProps<"Assistant">) {
           />
         )}
       </ChatThread>
-      <LanguageSheet
-        isVisible={isLanguageSheetVisible}
-        onClose={() => setIsLanguageSheetVisible(false)}
-        value={language}
-        onChange={actions.setLanguage}
-      />
     </Screen>
   )
 }

@@ -103,7 +103,7 @@ function QuickAction({ icon, label, onPress }: QuickActionProps) {
       <Text
         variant="label"
         weight="medium"
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={1.1}
         className="max-w-full text-center"
       >
         {label}

@@ -46,8 +46,8 @@ export function SupportRequestRow({
         <Text numberOfLines={1} color={isUnread ? "text" : "text-muted"}>
           {lastText.replace(/\s+/g, " ")}
         </Text>
-        <View className="flex-row items-center gap-2">
-          <Text variant="secondary" numberOfLines={1} className="flex-1">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <Text variant="secondary">
             {t("support.requestSummary", {
               number: request.number,
               detail: formatAge(request.updatedAt),

@@ -93,6 +93,8 @@ export function useSupportReply(id: string) {
 
 export function useSupportReadReceipt(id: string) {
   const apiClient = useApiClient()
+  const queryClient = useQueryClient()
+  const updateCache = useSupportCacheUpdate()
   return useMutation({
     mutationFn: (replyCount: number) =>
       unwrapResponse(
@@ -101,7 +103,11 @@ export function useSupportReadReceipt(id: string) {
           body: { replyCount },
         }),
       ),
-    onSuccess: useSupportCacheUpdate(),
+    onSuccess: (request) => {
+      // The server also marks the request's notifications as read.
+      void queryClient.invalidateQueries({ queryKey: queryKeys.notifications })
+      return updateCache(request)
+    },
   })
 }
 
