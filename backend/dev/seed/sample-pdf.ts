@@ -1,5 +1,12 @@
-/** Builds a one-page A5 PDF from ASCII text without brackets or backslashes. */
-export function createSamplePdf(title: string, lines: string[]): Buffer {
+/**
+ * Builds an A5 PDF of identical pages from ASCII text without brackets or
+ * backslashes.
+ */
+export function createSamplePdf(
+  title: string,
+  lines: string[],
+  pageCount = 1,
+): Buffer {
   const content = [
     "0.98 0.88 0.73 rg 0 485 420 110 re f 0.17 0.1 0.05 rg",
     `BT /F1 28 Tf 36 528 Td (${title}) Tj /F1 14 Tf 30 TL 0 -60 Td`,
@@ -8,7 +15,7 @@ export function createSamplePdf(title: string, lines: string[]): Buffer {
   ].join("\n")
   const objects = [
     "<< /Type /Catalog /Pages 2 0 R >>",
-    "<< /Type /Pages /Kids [3 0 R] /Count 1 >>",
+    `<< /Type /Pages /Kids [${"3 0 R ".repeat(pageCount)}] /Count ${pageCount} >>`,
     "<< /Type /Page /Parent 2 0 R /MediaBox [0 0 420 595] /Contents 4 0 R /Resources << /Font << /F1 5 0 R >> >> >>",
     `<< /Length ${content.length} >>\nstream\n${content}\nendstream`,
     "<< /Type /Font /Subtype /Type1 /BaseFont /Helvetica >>",

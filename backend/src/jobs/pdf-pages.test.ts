@@ -1,5 +1,6 @@
 import sharp from "sharp"
 import { beforeEach, describe, expect, it } from "vitest"
+import { createSamplePdf } from "../../dev/seed/sample-pdf.ts"
 import { removeUnusedMedia } from "../services/media-files.ts"
 import { createCard } from "../test/cards.factories.ts"
 import { postFile, uploadPdf } from "../test/media.factories.ts"
@@ -42,6 +43,22 @@ describe("renderPendingPdf", () => {
       [250, 224, 186].map((value) => expect.closeTo(value, -1)),
     )
   })
+
+  it.each([
+    [3, 3],
+    [21, 0],
+  ])(
+    "renders a PDF of %i pages to %i images",
+    async (pageCount, imageCount) => {
+      const pdf = createSamplePdf("Menu", ["Chai"], pageCount)
+      const { key } = (await postFile(owner, pdf, "a.pdf")).body
+      const menu = await publishMenu(key)
+
+      await renderPendingPdf(server.dependencies)
+
+      expect(await listImagePaths(menu)).toHaveLength(imageCount)
+    },
+  )
 
   it("renders a PDF once although runs overlap", async () => {
     await publishMenu(await uploadPdf(owner))

@@ -1,3 +1,6 @@
+import { mkdtemp, readFile, rm } from "node:fs/promises"
+import { tmpdir } from "node:os"
+import { join } from "node:path"
 import { buffer } from "node:stream/consumers"
 import type { Dependencies } from "../dependencies.ts"
 import { withTransaction } from "../lib/database.ts"
@@ -13,10 +16,11 @@ import {
 async function renderStoredPdf(
   { mediaStore, logger }: Dependencies,
   pdf: PendingPdf,
-): Promise<Buffer[]> {
+  outputDirectory: string,
+): Promise<string[]> {
   try {
     const { stream } = await mediaStore.openFile(getMediaFileId(pdf, "large"))
-    return await renderPdfPages(await buffer(stream))
+    return await renderPdfPages(await buffer(stream), outputDirectory)
   } catch (error) {
     logger.warn({ err: error }, "PDF not rendered")
     return []
@@ -32,12 +36,18 @@ export function renderPendingPdf(dependencies: Dependencies): Promise<void> {
     const pdf = await claimPendingPdf(transaction)
     if (!pdf) return
 
-    const pageKeys = []
-    for (const page of await renderStoredPdf(dependencies, pdf)) {
-      pageKeys.push(
-        await storeMedia(transaction, dependencies, pdf.ownerId, page),
-      )
+    const directory = await mkdtemp(join(tmpdir(), "tapsetu-pdf-"))
+    try {
+      const pageKeys = []
+      for (const path of await renderStoredPdf(dependencies, pdf, directory)) {
+        const page = await readFile(path)
+        pageKeys.push(
+          await storeMedia(transaction, dependencies, pdf.ownerId, page),
+        )
+      }
+      await savePdfPages(transaction, pdf.key, pageKeys)
+    } finally {
+      await rm(directory, { recursive: true })
     }
-    await savePdfPages(transaction, pdf.key, pageKeys)
   })
 }

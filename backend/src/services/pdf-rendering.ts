@@ -1,9 +1,9 @@
 import { execFile } from "node:child_process"
-import { extname } from "node:path"
+import { readdir } from "node:fs/promises"
+import { extname, join } from "node:path"
 import { promisify } from "node:util"
 
 const RENDER_TIMEOUT_MS = 60_000
-const MAX_OUTPUT_BYTES = 64 * 1024 * 1024
 
 // The extension is .ts in the source and .js in the build; tsx runs either.
 const RENDERER_ARGUMENTS = [
@@ -12,20 +12,28 @@ const RENDERER_ARGUMENTS = [
 ]
 
 /**
- * Renders each page to a JPEG, and rejects for a damaged, encrypted or long
- * PDF. A child process does the work, so that no PDF can delay taps or keep
- * the server's memory.
+ * Renders each page to a JPEG in the empty `outputDirectory`, and returns the
+ * paths in page order. Rejects for a damaged, encrypted or long PDF. A child
+ * process does the work, so that no PDF can delay taps or keep the server's
+ * memory.
  */
-export async function renderPdfPages(pdf: Buffer): Promise<Buffer[]> {
-  const rendering = promisify(execFile)(process.execPath, RENDERER_ARGUMENTS, {
-    cwd: new URL(".", import.meta.url),
-    timeout: RENDER_TIMEOUT_MS,
-    killSignal: "SIGKILL",
-    maxBuffer: MAX_OUTPUT_BYTES,
-  })
+export async function renderPdfPages(
+  pdf: Buffer,
+  outputDirectory: string,
+): Promise<string[]> {
+  const rendering = promisify(execFile)(
+    process.execPath,
+    [...RENDERER_ARGUMENTS, outputDirectory],
+    {
+      cwd: new URL(".", import.meta.url),
+      timeout: RENDER_TIMEOUT_MS,
+      killSignal: "SIGKILL",
+    },
+  )
   // If the child exits before reading its input, `rendering` has the reason.
   rendering.child.stdin?.on("error", () => {}).end(pdf)
+  await rendering
 
-  const pages: string[] = JSON.parse((await rendering).stdout)
-  return pages.map((page) => Buffer.from(page, "base64"))
+  const fileNames = await readdir(outputDirectory)
+  return fileNames.sort().map((fileName) => join(outputDirectory, fileName))
 }
