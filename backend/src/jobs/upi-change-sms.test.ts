@@ -113,6 +113,29 @@ describe("sendUpiChangeAlerts", () => {
     expect(await runJobAfter(1)).toHaveLength(1)
   })
 
+  describe("after a gateway failure of an hour", () => {
+    beforeEach(async () => {
+      card = (await patchCard(owner, card, NEW_PAYEE)).body
+      server.smsGateway.isFailing = true
+      await runJobAfter(3600)
+      server.smsGateway.isFailing = false
+    })
+
+    it("waits another hour", async () => {
+      expect(await runJobAfter(3599)).toHaveLength(0)
+      expect(await runJobAfter(1)).toHaveLength(1)
+    })
+
+    it("does not delay the SMS for a new change", async () => {
+      await patchCard(owner, card, {
+        destValue: "new@okbank",
+        payeeName: "New",
+      })
+
+      expect(await runJobAfter(5)).toHaveLength(1)
+    })
+  })
+
   it("still sends after the card is released", async () => {
     await patchCard(owner, card, NEW_PAYEE)
     await owner.api.post(`/cards/${card.id}/release`)

@@ -1,4 +1,3 @@
-import { addSeconds } from "date-fns/addSeconds"
 import type { Dependencies } from "../dependencies.ts"
 import { withTransaction } from "../lib/database.ts"
 import { consumeRateLimit, type RateLimit } from "../lib/rate-limit.ts"
@@ -9,7 +8,6 @@ import {
   type AlertRecipient,
 } from "../repositories/upi-change-alerts.repository.ts"
 
-const RETRY_DELAY_SECONDS = 60
 const MAX_LISTED_UPI_ID_COUNT = 3
 
 // Above the limit, alerts are postponed and then sent together; none is dropped.
@@ -51,8 +49,7 @@ export async function sendUpiChangeAlerts(
       await sendUpiChangeSms(dependencies, recipient)
     } catch (error) {
       logger.error({ err: error }, "UPI change SMS postponed")
-      const retryAt = addSeconds(clock.now(), RETRY_DELAY_SECONDS)
-      await postponeUpiChangeAlerts(pool, recipient.ownerId, retryAt)
+      await postponeUpiChangeAlerts(pool, recipient.ownerId, clock.now())
     }
   }
 }

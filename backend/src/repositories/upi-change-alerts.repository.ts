@@ -5,6 +5,7 @@ import type { CardKey } from "./cards.repository.ts"
 // gap between requests, but continuous edits cannot postpone them for long.
 const DEBOUNCE_SECONDS = 5
 const MAX_DELAY_SECONDS = 60
+const MIN_RETRY_DELAY_SECONDS = 60
 
 export async function insertUpiChangeAlerts(
   database: Queryable,
@@ -30,7 +31,7 @@ export async function listDueAlertRecipients(
      FROM upi_change_alerts AS alert JOIN users ON users.id = owner_id
      WHERE phone IS NOT NULL
      GROUP BY users.id
-     HAVING $1 >= greatest(max(retry_at), least(
+     HAVING $1 >= greatest(min(coalesce(retry_at, alert.created_at)), least(
        max(alert.created_at) + make_interval(secs => $2),
        min(alert.created_at) + make_interval(secs => $3)
      ))`,
@@ -57,13 +58,19 @@ export async function claimUpiChangeAlerts(
   return rows
 }
 
+/**
+ * Postpones each alert by its age, so the delay doubles. A gateway that
+ * delivers but reports an error therefore cannot flood the owner.
+ */
 export async function postponeUpiChangeAlerts(
   database: Queryable,
   ownerId: string,
-  retryAt: Date,
+  now: Date,
 ): Promise<void> {
   await database.query(
-    "UPDATE upi_change_alerts SET retry_at = $2 WHERE owner_id = $1",
-    [ownerId, retryAt],
+    `UPDATE upi_change_alerts SET retry_at = $2::timestamptz
+       + greatest($2 - created_at, make_interval(secs => $3))
+     WHERE owner_id = $1`,
+    [ownerId, now, MIN_RETRY_DELAY_SECONDS],
   )
 }
