@@ -1,7 +1,7 @@
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { getErrorMessage } from "@/services/api/error-message"
-import { NetworkError } from "@/services/api/errors"
+import { ApiError, NetworkError } from "@/services/api/errors"
 import { EmptyState } from "./empty-state"
 
 type ErrorStateProps = {
@@ -20,6 +20,15 @@ export function ErrorState({ error, onRetry }: ErrorStateProps) {
     setIsRetrying(false)
   }
 
+  if (error instanceof ApiError && error.code === "not_found") {
+    return (
+      <EmptyState
+        illustration="search"
+        title={t("common.loadFailed")}
+        message={getErrorMessage(error, t)}
+      />
+    )
+  }
   return (
     <EmptyState
       illustration={isNetworkError ? "offline" : "error"}
