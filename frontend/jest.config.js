@@ -32,6 +32,8 @@ function createProject(platform) {
 
 module.exports = {
   projects: ["ios", "android"].map(createProject),
+  // The default leaves one core idle, which on two cores doubles the time.
+  maxWorkers: "100%",
   // The first render in a file also loads React Native's lazy modules.
   testTimeout: 60_000,
 }

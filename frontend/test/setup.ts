@@ -1,5 +1,5 @@
 import { format } from "node:util"
-import { configure } from "@testing-library/react-native"
+import { cleanupAsync, configure } from "@testing-library/react-native/pure"
 import { Platform } from "react-native"
 
 jest.mock(
@@ -31,20 +31,19 @@ jest.spyOn(Platform, "isDisableAnimations", "get").mockReturnValue(true)
 
 configure({ asyncUtilTimeout: 10_000 })
 
-// FlashList, the tab view and toasts set state from real timers, so whether
-// React prints this test-only reminder depends on the machine's speed.
-const ACT_REMINDER = "inside a test was not wrapped in act(...)"
-
 const consoleMessages: string[] = []
 
 for (const method of ["warn", "error"] as const) {
   console[method] = (...values) => {
-    const message = `console.${method}: ${format(...values)}`
-    if (!message.includes(ACT_REMINDER)) consoleMessages.push(message)
+    consoleMessages.push(`console.${method}: ${format(...values)}`)
   }
 }
 
-afterEach(() => {
+afterEach(async () => {
+  // The library's own hook yields to the event loop before it unmounts, which
+  // lets a pending timer set state outside act(). This hook runs first.
+  await cleanupAsync()
+
   const messages = consoleMessages.splice(0)
   if (messages.length > 0) throw new Error(messages.join("\n\n"))
 })
