@@ -240,6 +240,15 @@ it("ignores a list that was requested before an edit was applied", async () => {
   expect(device.getRecord("door").name).toBe("Gate")
 })
 
+it("sends no further edit after a sign-out", async () => {
+  device.getEdits().updateRecords([door, table], { state: "paused" })
+
+  await device.getSessionState().endSession("signed_out")
+  await advanceTime(MINUTE_MS)
+
+  expect(api.getRequests("PATCH /cards/table")).toEqual([])
+})
+
 describe("after the token expires", () => {
   beforeEach(async () => {
     api.setRoutes({
