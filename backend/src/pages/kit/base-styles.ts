@@ -73,7 +73,7 @@ footer a{display:grid;place-items:center;min-width:44px;min-height:44px;color:in
 .languages{display:grid;grid-template-columns:repeat(4,1fr)}
 .languages a{border-radius:22px;text-decoration:none}
 .languages [aria-current]{background:var(--accent-tint);color:var(--accent);font-weight:600}
-.credit{display:flex;flex-wrap:wrap;align-items:center;justify-content:center;gap:0 12px}
+.credit{display:flex;flex-wrap:wrap;align-items:center;justify-content:center;gap:0 12px;margin-top:4px}
 `
 
 export const BASE_STYLES = [
