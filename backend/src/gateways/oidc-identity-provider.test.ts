@@ -54,14 +54,12 @@ async function signIn(claims = {}) {
     "code",
   )
 
-  return server.api
-    .post("/auth/session")
-    .send({
-      providerId: provider.id,
-      code,
-      codeVerifier: CODE_VERIFIER,
-      nonce: NONCE,
-    })
+  return server.api.post("/auth/session").send({
+    providerId: provider.id,
+    code,
+    codeVerifier: CODE_VERIFIER,
+    nonce: NONCE,
+  })
 }
 
 describe("OpenID Connect sign-in", () => {

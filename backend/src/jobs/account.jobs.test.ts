@@ -9,14 +9,12 @@ it.each([
   [89, 1],
   [91, 0],
 ])("after %i days leaves %i sessions", async (dayCount, expectedCount) => {
-  await server.api
-    .post("/auth/session")
-    .send({
-      providerId: "dev",
-      code: "asha",
-      codeVerifier: "verifier",
-      nonce: "nonce",
-    })
+  await server.api.post("/auth/session").send({
+    providerId: "dev",
+    code: "asha",
+    codeVerifier: "verifier",
+    nonce: "nonce",
+  })
   server.clock.advanceSeconds(dayCount * 86_400)
 
   await job.run(server.dependencies)
