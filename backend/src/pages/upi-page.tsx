@@ -25,7 +25,7 @@ const STYLES = `
 .payee{padding:8px 0 4px}
 .payee-icon{display:grid;place-items:center;width:56px;height:56px;margin:0 auto 12px;border-radius:16px;background:${TONES.violet.background};color:${TONES.violet.icon};font-size:1.25rem}
 .payee h1{font-size:1.75rem}
-.upi-id{display:flex;flex-wrap:wrap;align-items:center;justify-content:center;border:1px solid var(--divider);border-radius:14px;background:var(--background)}
+.upi-id{display:flex;flex-wrap:wrap;align-items:center;border:1px solid var(--divider);border-radius:14px;background:var(--background)}
 #upi-id{flex:auto;padding:8px 0 8px 14px;text-align:left;-webkit-user-select:all;user-select:all}
 #copy{display:flex;flex:none;align-items:center;gap:6px;min-height:48px;padding:0 14px;border:0;background:none;color:var(--accent);font:inherit;font-weight:600;cursor:pointer}
 #copy:active{opacity:.7}

@@ -71,13 +71,11 @@ describe("GET /enquiries/summary", () => {
     await createEnquiry(server, owner)
     await owner.api.post(`/enquiries/${enquiry.id}/read`)
 
-    await owner.api
-      .get("/enquiries/summary")
-      .expect({
-        unreadCount: 1,
-        newCount: 2,
-        latestCreatedAt: "2027-01-11T06:01:00.000Z",
-      })
+    await owner.api.get("/enquiries/summary").expect({
+      unreadCount: 1,
+      newCount: 2,
+      latestCreatedAt: "2027-01-11T06:01:00.000Z",
+    })
   })
 })
 
