@@ -1,8 +1,7 @@
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query"
-import { useRef } from "react"
-import { useAdapters } from "@/providers/adapters-provider"
 import { unwrapResponse, type Schemas } from "./client"
 import { useApiClient } from "./data-context"
+import { useIdempotencyKey } from "./idempotency-key"
 import { queryKeys } from "./query-keys"
 
 export type SupportRequest = Schemas["SupportRequest"]
@@ -35,24 +34,6 @@ function useSupportCacheUpdate() {
       ),
     )
     void queryClient.invalidateQueries({ queryKey })
-  }
-}
-
-/** Repeats the key for the same body, so a retry is stored only once. */
-function useIdempotencyKey() {
-  const { randomIds } = useAdapters()
-  const lastAttempt = useRef<{ bodyJson: string; key: string }>(null)
-  return {
-    getHeaders(body: object) {
-      const bodyJson = JSON.stringify(body)
-      if (lastAttempt.current?.bodyJson !== bodyJson) {
-        lastAttempt.current = { bodyJson, key: randomIds.createUuid() }
-      }
-      return { "Idempotency-Key": lastAttempt.current.key }
-    },
-    reset() {
-      lastAttempt.current = null
-    },
   }
 }
 
