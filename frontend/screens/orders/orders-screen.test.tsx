@@ -1,5 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native"
 import { addDays } from "date-fns/addDays"
+import { createErrorResponse } from "@/test/fake-api"
 import { renderScreen } from "@/test/render"
 import { buildMembership, buildOrder } from "@/test/support"
 import { OrdersScreen } from "./orders-screen"
@@ -87,7 +88,12 @@ it("expands a cancelled order to only the steps that happened", async () => {
 })
 
 it("offers Retry when nothing could be loaded", async () => {
-  await renderScreen(OrdersScreen)
+  await renderScreen(OrdersScreen, {
+    routes: {
+      "GET /membership": { state: "none" },
+      "GET /orders": createErrorResponse(500, "internal_error"),
+    },
+  })
 
   expect(await screen.findByRole("button", { name: "Retry" })).toBeVisible()
 })
