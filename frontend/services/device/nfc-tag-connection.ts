@@ -7,7 +7,12 @@ import NfcManager, {
 } from "react-native-nfc-manager"
 import type { NdefRecord, NfcTag, TagConnection } from "./types/nfc"
 
-/** `technology` is null when the tag supports none of the requested ones. */
+const ANDROID_NDEF_TECH_TYPES = [
+  "android.nfc.tech.Ndef",
+  "android.nfc.tech.NdefFormatable",
+]
+
+/** `technology` is null when Android connected to none of the requested ones. */
 export function createTagConnection(technology: NfcTech | null): TagConnection {
   return {
     readTag: () => readTag(technology),
@@ -34,6 +39,11 @@ async function readTag(technology: NfcTech | null): Promise<NfcTag> {
   }
   const { status, capacity } = await NfcManager.ndefHandler.getNdefStatus()
   if (!technology || status === NdefStatus.NotSupported) {
+    // Android reports a tag that left the field like one without NDEF.
+    const supportsNdef = tag?.techTypes?.some((techType) =>
+      ANDROID_NDEF_TECH_TYPES.includes(techType),
+    )
+    if (supportsNdef) throw new NfcError.TagConnectionLost()
     return { ...emptyTag, access: "unsupported" }
   }
   return {

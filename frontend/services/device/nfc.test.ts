@@ -122,6 +122,7 @@ it.each(
       ["cancelled", "cancelled"],
       ["android.nfc.TagLostException", "tag_lost"],
       ["java.lang.SecurityException: Tag is out of date", "tag_lost"],
+      ["no tech request available", "tag_lost"],
       ["android.nfc.FormatException", "failed"],
     ],
   }),
@@ -162,6 +163,35 @@ if (Platform.OS === "android") {
     setNativeResult("requestTechnology", technology)
 
     expect((await runSession(readTag)).value.access).toBe(expected)
+  })
+
+  it.each(["android.nfc.tech.Ndef", "android.nfc.tech.NdefFormatable"])(
+    "reports a failed connection to a tag with %s as tag_lost",
+    async (techType) => {
+      setNativeResult("requestTechnology", null)
+      setNativeResult("getTag", { id: "04A23B", techTypes: [techType] })
+
+      expect(await runSession(readTag)).toEqual({
+        ok: false,
+        error: "tag_lost",
+      })
+    },
+  )
+
+  it("reports a failed status query of an NDEF tag as tag_lost", async () => {
+    const techTypes = ["android.nfc.tech.Ndef"]
+    setNativeResult("getTag", { id: "04A23B", techTypes })
+    setNativeError("queryNdefStatus", "java.lang.SecurityException")
+
+    expect(await runSession(readTag)).toEqual({ ok: false, error: "tag_lost" })
+  })
+
+  it("reads a bank card as unsupported", async () => {
+    const techTypes = ["android.nfc.tech.IsoDep", "android.nfc.tech.NfcA"]
+    setNativeResult("requestTechnology", null)
+    setNativeResult("getTag", { id: "08A23B", techTypes })
+
+    expect((await runSession(readTag)).value.access).toBe("unsupported")
   })
 
   it("formats a tag with a valid empty message", async () => {

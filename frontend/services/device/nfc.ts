@@ -25,8 +25,12 @@ const READER_MODE_OPTIONS = {
     ReaderFlag.FLAG_READER_NFC_V,
 }
 
-/** Android errors carry only the name of the Java exception. */
-const ANDROID_TAG_LOST_PATTERN = /TagLostException|IOException|out of date/
+/**
+ * Android errors are plain strings. A read fails with "no tech request" when
+ * the tag has left the field.
+ */
+const ANDROID_TAG_LOST_PATTERN =
+  /TagLostException|IOException|out of date|no tech request/
 
 export function createNfcAdapter(): NfcAdapter {
   // The library allows one session, which can take 1 s to release on Android.
