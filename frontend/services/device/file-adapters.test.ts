@@ -19,7 +19,7 @@ jest.mock("expo-text-extractor", () => ({ extractTextFromImage: jest.fn() }))
 jest.mock("react-native-view-shot", () => ({ captureRef: jest.fn() }))
 jest.mock("expo-image-manipulator", () => ({
   ImageManipulator: { manipulate: jest.fn() },
-  SaveFormat: { JPEG: "jpeg" },
+  SaveFormat: { JPEG: "jpeg", WEBP: "webp" },
 }))
 jest.mock("expo-image-picker", () => ({
   requestCameraPermissionsAsync: jest.fn(),
@@ -29,8 +29,16 @@ jest.mock("expo-image-picker", () => ({
 describe("photo picker", () => {
   const { pickPhotos } = createPhotoPickerAdapter()
 
-  function selectPhotos({ count = 1, width = 800, height = 600 } = {}) {
-    const assets = Array(count).fill({ uri: "file:///heic-bytes/a.jpg" })
+  function selectPhotos({
+    count = 1,
+    width = 800,
+    height = 600,
+    mimeType = "image/heic",
+  } = {}) {
+    const assets = Array(count).fill({
+      uri: "file:///heic-bytes/a.jpg",
+      mimeType,
+    })
     ImagePicker.launchImageLibraryAsync.mockResolvedValue({ assets })
     const saveAsync = async ({ format }) => {
       const uri = `file:///cache/converted.${format}`
@@ -55,6 +63,19 @@ describe("photo picker", () => {
       { name: "converted.jpeg", mimeType: "image/jpeg", byteLength: 5 },
     ])
   })
+
+  it.each(["image/png", "image/webp"])(
+    "converts %s to WebP, which keeps its transparency",
+    async (mimeType) => {
+      selectPhotos({ mimeType })
+
+      const { photos } = await pickPhotos({ source: "gallery" })
+
+      expect(photos).toMatchObject([
+        { name: "converted.webp", mimeType: "image/webp" },
+      ])
+    },
+  )
 
   it.each([
     [4000, 3000, [[{ width: 2400 }]]],

@@ -10,7 +10,9 @@ import type {
 
 /** Large enough for a zoomed menu page and for text recognition. */
 const MAX_EDGE_PIXELS = 2400
-const JPEG_QUALITY = 0.85
+const ENCODING_QUALITY = 0.85
+/** Android's JPEG encoder turns transparency, as in a logo, black. */
+const MIME_TYPES_WITH_ALPHA = ["image/png", "image/webp"]
 
 export function createPhotoPickerAdapter(): PhotoPickerAdapter {
   return {
@@ -44,14 +46,19 @@ async function pickPhotos({
   // a time, because each decoded bitmap can take 200 MB.
   const photos: LocalPhoto[] = []
   for (const asset of result.assets.slice(0, maxCount)) {
-    photos.push(await convertToJpeg(asset.uri))
+    photos.push(await convertPhoto(asset))
   }
   return { status: "picked", photos }
 }
 
 /** Decoding applies the EXIF orientation, and encoding drops all metadata. */
-async function convertToJpeg(sourceUri: string): Promise<LocalPhoto> {
-  const context = ImageManipulator.manipulate(sourceUri)
+async function convertPhoto(
+  asset: ImagePicker.ImagePickerAsset,
+): Promise<LocalPhoto> {
+  const format = MIME_TYPES_WITH_ALPHA.includes(asset.mimeType ?? "")
+    ? SaveFormat.WEBP
+    : SaveFormat.JPEG
+  const context = ImageManipulator.manipulate(asset.uri)
   let image = await context.renderAsync()
 
   if (Math.max(image.width, image.height) > MAX_EDGE_PIXELS) {
@@ -60,12 +67,13 @@ async function convertToJpeg(sourceUri: string): Promise<LocalPhoto> {
     image = await context.resize({ [longEdge]: MAX_EDGE_PIXELS }).renderAsync()
   }
   const { uri, width, height } = await image.saveAsync({
-    format: SaveFormat.JPEG,
-    compress: JPEG_QUALITY,
+    format,
+    compress: ENCODING_QUALITY,
   })
   image.release()
   context.release()
 
   const { name, size } = new File(uri)
-  return { uri, name, mimeType: "image/jpeg", byteLength: size, width, height }
+  const mimeType = `image/${format}`
+  return { uri, name, mimeType, byteLength: size, width, height }
 }

@@ -8,7 +8,7 @@ export type LocalFile = {
   byteLength: number
 }
 
-/** An upright JPEG without metadata. */
+/** An upright JPEG or WebP image without metadata. */
 export type LocalPhoto = LocalFile & { width: number; height: number }
 
 export type PickPhotosOptions = {
