@@ -18,24 +18,25 @@ export function createDisplayAdapter(): DisplayAdapter {
   return {
     maximizeBrightness: () =>
       enqueueChange(async () => {
-        levelToRestore ??= await Brightness.getBrightnessAsync()
+        // Android needs no saved level, and reading it there can throw.
+        if (Platform.OS === "ios") {
+          levelToRestore ??= await Brightness.getBrightnessAsync()
+        }
         await Brightness.setBrightnessAsync(1)
       }),
     restoreBrightness: () =>
       enqueueChange(async () => {
-        if (levelToRestore !== null) await restoreLevel(levelToRestore)
-        levelToRestore = null
+        // Android drops the window's override; iOS changed the system's level.
+        if (Platform.OS === "android") {
+          await Brightness.restoreSystemBrightnessAsync()
+        } else if (levelToRestore !== null) {
+          await Brightness.setBrightnessAsync(levelToRestore)
+          levelToRestore = null
+        }
       }),
     setKeepAwake: (isEnabled) =>
       isEnabled
         ? activateKeepAwakeAsync(KEEP_AWAKE_TAG)
         : deactivateKeepAwake(KEEP_AWAKE_TAG),
   }
-}
-
-/** Android drops the window's override; iOS changed the system's own level. */
-function restoreLevel(level: number): Promise<void> {
-  return Platform.OS === "android"
-    ? Brightness.restoreSystemBrightnessAsync()
-    : Brightness.setBrightnessAsync(level)
 }

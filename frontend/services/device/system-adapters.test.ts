@@ -105,6 +105,17 @@ describe("display", () => {
     expect(level).toBe(1)
   })
 
+  if (Platform.OS === "android") {
+    it("maximises the brightness when the system's level is unreadable", async () => {
+      const error = new Error("SettingNotFoundException")
+      Brightness.getBrightnessAsync.mockRejectedValue(error)
+
+      await createDisplayAdapter().maximizeBrightness()
+
+      expect(level).toBe(1)
+    })
+  }
+
   it.each([
     [["maximizeBrightness", "maximizeBrightness"]],
     [["maximizeBrightness", "restoreBrightness", "maximizeBrightness"]],
