@@ -111,6 +111,24 @@ describe("permissions", () => {
     })
   })
 
+  it("has Google Play install the text recognition model with the app", () => {
+    expect(manifest.application[0]["meta-data"]).toContainEqual({
+      $: {
+        "android:name": "com.google.mlkit.vision.DEPENDENCIES",
+        "android:value": "barcode_ui,ocr",
+        "tools:replace": "android:value",
+      },
+    })
+  })
+
+  it("lists the NDEF application that iOS selects on Type 4 tags", () => {
+    expect(
+      infoPlist[
+        "com.apple.developer.nfc.readersession.iso7816.select-identifiers"
+      ],
+    ).toEqual(["D2760000850101"])
+  })
+
   it("explains each iOS permission in the app's own words", () => {
     const descriptions = Object.entries(infoPlist).filter(([key]) =>
       key.endsWith("UsageDescription"),
