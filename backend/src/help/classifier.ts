@@ -29,12 +29,17 @@ export function trainClassifier<Label>(examples: Example<Label>[]) {
     return weights
   }
 
+  // Reused, because an array for each step adds 12 MB to the server's peak.
+  const scores = new Float64Array(labels.length)
+
+  /** The result is valid until the next call. */
   function getProbabilities(features: string[]): Float64Array {
-    const scores = new Float64Array(labels.length)
+    scores.fill(0)
     for (const feature of features) addScaled(scores, getWeights(feature), 1)
-    const odds = scores.map(Math.exp)
-    const total = odds.reduce((sum, value) => sum + value)
-    return odds.map((value) => value / total)
+    scores.forEach((score, index) => (scores[index] = Math.exp(score)))
+    const total = scores.reduce((sum, odds) => sum + odds)
+    scores.forEach((odds, index) => (scores[index] = odds / total))
+    return scores
   }
 
   for (let epoch = 0; epoch < EPOCH_COUNT; epoch++) {
