@@ -25,7 +25,12 @@ it.each([
   ],
   [
     "taps_digest",
-    { date: "2027-01-10", tapCount: 1234, topCardName: null, inactiveCardNames: [] },
+    {
+      date: "2027-01-10",
+      tapCount: 1234,
+      topCardName: null,
+      inactiveCardNames: [],
+    },
     /^1,234 taps on 10 Jan/,
     { name: "Insights" },
   ],

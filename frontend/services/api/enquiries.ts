@@ -5,9 +5,7 @@ import {
   useQueryClient,
   type InfiniteData,
 } from "@tanstack/react-query"
-import { useEffect, useRef } from "react"
-
-import { useAdapters } from "@/providers/adapters-provider"
+import { useEffect } from "react"
 
 import { unwrapResponse } from "./client"
 import { useApiClient } from "./data-context"
@@ -19,6 +17,7 @@ import {
   type Enquiry,
   type EnquiryFilter,
 } from "./enquiry-cache"
+import { useIdempotencyKey } from "./idempotency-key"
 import { queryKeys } from "./query-keys"
 
 // With enquiry alerts off, no notification announces a new enquiry.
@@ -109,22 +108,15 @@ export function useSetEnquiryState(id: string) {
 
 export function useReplyToEnquiry(id: string) {
   const apiClient = useApiClient()
-  const { randomIds } = useAdapters()
-  // Retrying the same text reuses its key, so a lost response adds one reply.
-  const attempt = useRef<{ text: string; key: string }>(undefined)
+  const idempotencyKey = useIdempotencyKey()
 
   return useEnquiryMutation(async (text: string) => {
-    if (attempt.current?.text !== text) {
-      attempt.current = { text, key: randomIds.createUuid() }
-    }
     const response = await apiClient.POST("/enquiries/{id}/replies", {
-      params: {
-        path: { id },
-        header: { "Idempotency-Key": attempt.current.key },
-      },
+      params: { path: { id } },
       body: { text },
+      headers: idempotencyKey.getHeaders({ text }),
     })
-    attempt.current = undefined
+    idempotencyKey.reset()
     return response
   })
 }
