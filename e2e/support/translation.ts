@@ -1,25 +1,16 @@
-import { readdirSync, readFileSync } from "node:fs"
+import { readFile } from "node:fs/promises"
 import { createInstance } from "i18next"
 
 /** Translates the app's keys, so that one scene runs in every language. */
 export async function createTranslator(language) {
-  const directory = new URL(
-    `../../frontend/locales/${language}/`,
+  const file = new URL(
+    `../../frontend/locales/${language}.json`,
     import.meta.url,
   )
-  const i18n = createInstance()
-  await i18n.init({
+  const translation = JSON.parse(await readFile(file, "utf8"))
+  return createInstance().init({
     lng: language,
-    resources: {},
+    resources: { [language]: { translation } },
     interpolation: { escapeValue: false },
   })
-  for (const name of readdirSync(directory)) {
-    i18n.addResourceBundle(
-      language,
-      "translation",
-      JSON.parse(readFileSync(new URL(name, directory), "utf8")),
-      true,
-    )
-  }
-  return i18n.t
 }
