@@ -1,10 +1,5 @@
+import { listEntries } from "@/test/locales"
 import { RESOURCES } from "."
-
-function listStrings(node) {
-  return typeof node === "string"
-    ? [node]
-    : Object.values(node).flatMap(listStrings)
-}
 
 it.each(Object.keys(RESOURCES))(
   "quotes only the app's own labels in the help articles for %s",
@@ -12,7 +7,9 @@ it.each(Object.keys(RESOURCES))(
     const { articles } = jest.requireActual(
       `../../backend/src/help/locales/${language}.json`,
     )
-    const appLabels = new Set(listStrings(RESOURCES[language]))
+    const appLabels = new Set(
+      listEntries(RESOURCES[language]).map(([, text]) => text),
+    )
 
     const quotedLabels = Object.values(articles).flatMap(
       ({ body }) => body.match(/(?<=“)[^”]+(?=”)/g) ?? [],

@@ -1,18 +1,11 @@
 import { LANGUAGES } from "@rules/languages"
+import { listEntries } from "@/test/locales"
 
 const DIRECTORY_BY_CATALOG = {
   app: ".",
   pages: "../../backend/src/pages/locales",
 }
 const TRANSLATED_LANGUAGES = LANGUAGES.filter((language) => language !== "en")
-
-function listEntries(node, prefix = "") {
-  return Object.entries(node).flatMap(([key, value]) =>
-    typeof value === "string"
-      ? [[prefix + key, value]]
-      : listEntries(value, `${prefix}${key}.`),
-  )
-}
 
 function listPlaceholders(text) {
   return (text.match(/\{\{.*?\}\}/g) ?? []).sort()
