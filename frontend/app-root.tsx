@@ -2,7 +2,7 @@ import { NavigationContainer } from "@react-navigation/native"
 import { hide as hideSplashScreen } from "expo-splash-screen"
 import { StatusBar } from "expo-status-bar"
 import { OverlayHost } from "@/components/overlay-host"
-import { ToastHost } from "@/components/toast"
+import { ToastContainer } from "@/components/toast"
 import { LINKING } from "@/navigation/linking"
 import { RootNavigator } from "@/navigation/root-navigator"
 import { AppProviders, type AppDependencies } from "@/providers/app-providers"
@@ -24,7 +24,7 @@ export function AppRoot({ adapters, http }: AppDependencies) {
           <OverlayHost>
             <RootNavigator />
           </OverlayHost>
-          <ToastHost />
+          <ToastContainer />
         </AppLockGate>
       </NavigationContainer>
     </AppProviders>

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next"
 import { useConfirm } from "./confirm"
 
 /** Returns a function that asks whether to discard a changed form. */
-export function useConfirmDiscard() {
+function useConfirmDiscard() {
   const { t } = useTranslation()
   const confirm = useConfirm()
 
@@ -16,6 +16,15 @@ export function useConfirmDiscard() {
       cancelLabel: t("common.discard.cancel"),
       isDestructive: true,
     })
+}
+
+/** Returns a function that calls `discard`, and asks first while `isDirty`. */
+export function useConfirmedDiscard(isDirty: boolean, discard: () => unknown) {
+  const confirmDiscard = useConfirmDiscard()
+
+  return async function requestDiscard() {
+    if (!isDirty || (await confirmDiscard())) await discard()
+  }
 }
 
 /** Asks before the screen closes while `isDirty`, until `allowLeave()`. */

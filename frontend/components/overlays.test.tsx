@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native"
 import { useState } from "react"
 import { BackHandler, Platform } from "react-native"
+import { pressButtonSync } from "@/test/interactions"
 import { renderScreen, renderWithProviders } from "@/test/render"
 import { BottomSheet } from "./bottom-sheet"
 import { Button } from "./button"
@@ -9,9 +10,6 @@ import { useDiscardGuard } from "./discard-guard"
 import { Screen } from "./screen"
 import { TextField } from "./text-field"
 import { useToast } from "./toast"
-
-const pressButton = (name) =>
-  fireEvent.press(screen.getByRole("button", { name }))
 
 function NameField() {
   const [name, setName] = useState("")
@@ -46,7 +44,7 @@ describe("BottomSheet", () => {
   it("closes from its close button", async () => {
     await renderScreen(SheetScreen)
 
-    pressButton("Close")
+    pressButtonSync("Close")
 
     expect(screen.queryByText("Rename")).toBeNull()
   })
@@ -55,8 +53,8 @@ describe("BottomSheet", () => {
     await renderScreen(SheetScreen, { screens: { Scanner: ScannerScreen } })
     fireEvent.changeText(screen.getByLabelText("Name"), "Table 1")
 
-    pressButton("Scan")
-    pressButton("Back")
+    pressButtonSync("Scan")
+    pressButtonSync("Back")
 
     expect(await screen.findByDisplayValue("Table 1")).toBeOnTheScreen()
   })
@@ -97,9 +95,9 @@ describe("useConfirm", () => {
   ])("resolves the %s button as %s", async (buttonName, expectedAnswer) => {
     const onAnswer = jest.fn()
     await renderWithProviders(<DeleteButton onAnswer={onAnswer} />)
-    pressButton("Delete")
+    pressButtonSync("Delete")
 
-    pressButton(buttonName)
+    pressButtonSync(buttonName)
 
     await waitFor(() => expect(onAnswer).toHaveBeenCalledWith(expectedAnswer))
   })
@@ -124,9 +122,9 @@ describe("useDiscardGuard", () => {
     ["Discard", "Previous"],
   ])("after %s shows the route %s", async (buttonName, expectedRoute) => {
     const { getCurrentRoute } = await renderScreen(ChangedFormScreen)
-    pressButton("Back")
+    pressButtonSync("Back")
 
-    await act(async () => pressButton(buttonName))
+    await act(async () => pressButtonSync(buttonName))
 
     expect(getCurrentRoute().name).toBe(expectedRoute)
   })
@@ -134,7 +132,7 @@ describe("useDiscardGuard", () => {
   it("leaves without asking after allowLeave", async () => {
     const { getCurrentRoute } = await renderScreen(ChangedFormScreen)
 
-    pressButton("Save")
+    pressButtonSync("Save")
 
     expect(getCurrentRoute().name).toBe("Previous")
   })
@@ -149,7 +147,7 @@ describe("useToast", () => {
   it("shows the text", async () => {
     await renderWithProviders(<SaveButton />)
 
-    pressButton("Save")
+    pressButtonSync("Save")
 
     expect(screen.getByText("Saved")).toBeOnTheScreen()
   })

@@ -1,10 +1,7 @@
 import { act, screen } from "@testing-library/react-native"
 import { createFakeAdapters } from "@/dev/fakes/fake-adapters"
-import {
-  pressButton,
-  scanQrCode,
-  spendTimeInBackground,
-} from "@/test/device-actions"
+import { scanQrCode, advanceTimeInBackground } from "@/test/device-actions"
+import { pressButton } from "@/test/interactions"
 import { renderWithProviders } from "@/test/render"
 import { QrScanner } from "./qr-scanner"
 
@@ -59,7 +56,7 @@ it("requests the permission by itself only once", async () => {
     },
   })
 
-  await spendTimeInBackground(adapters, 1000)
+  await advanceTimeInBackground(adapters, 1000)
 
   expect(screen.getByRole("button", { name: "Allow camera" })).toBeVisible()
   expect(adapters.camera.requestCount).toBe(1)
@@ -81,7 +78,7 @@ it("starts once the permission is granted in the settings", async () => {
   })
   adapters.camera.permission = "granted"
 
-  await spendTimeInBackground(adapters, 1000)
+  await advanceTimeInBackground(adapters, 1000)
 
   expect(adapters.camera.isRunning).toBe(true)
 })

@@ -52,7 +52,7 @@ const TOAST_CONFIG: ToastConfig = {
 }
 
 /** The library avoids the keyboard on iOS only, so the area does it for both. */
-export function ToastHost() {
+export function ToastContainer() {
   const insets = useSafeAreaInsets()
 
   return (

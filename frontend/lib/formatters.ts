@@ -63,11 +63,11 @@ export function createFormatters(t: TFunction) {
 
   const formatDate = (input: DateInput) =>
     t("dates.date", getDateParts(input, "short"))
-  const formatShortDate = (input: DateInput) =>
+  const formatDayAndMonth = (input: DateInput) =>
     t("dates.shortDate", getDateParts(input, "short"))
   const formatLongDate = (input: DateInput) =>
     t("dates.longDate", getDateParts(input, "long"))
-  const formatWeekdayDate = (input: DateInput) =>
+  const formatDateWithWeekday = (input: DateInput) =>
     t("dates.longDate", getDateParts(input, "short"))
 
   function formatClockTime(minuteOfDay: number) {
@@ -98,7 +98,7 @@ export function createFormatters(t: TFunction) {
     const isCurrentYear =
       parseIndiaTime(input).date.slice(0, 4) ===
       toIndiaTime(now).date.slice(0, 4)
-    return isCurrentYear ? formatShortDate(input) : formatDate(input)
+    return isCurrentYear ? formatDayAndMonth(input) : formatDate(input)
   }
 
   function formatDateTime(input: DateInput, now = new Date()) {
@@ -138,15 +138,15 @@ export function createFormatters(t: TFunction) {
       .filter(
         (_, index) => index === Math.round(Math.round(index / step) * step),
       )
-      .map(formatShortDate)
+      .map(formatDayAndMonth)
   }
 
   return {
     formatWeekday,
     formatDate,
-    formatShortDate,
+    formatDayAndMonth,
     formatLongDate,
-    formatWeekdayDate,
+    formatDateWithWeekday,
     formatClockTime,
     formatHourRange,
     formatTime,

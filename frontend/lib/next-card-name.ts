@@ -1,4 +1,4 @@
-import { CARD_NAME_MAX_LENGTH } from "@rules/card-limits"
+import { MAX_CARD_NAME_LENGTH } from "@rules/card-limits"
 import { convertToAsciiDigits } from "@rules/digits"
 
 const LAST_NUMBER_PATTERN = /^(.*?)(\d{1,6})(\D*)$/
@@ -8,7 +8,7 @@ function incrementName(name: string): string {
   const [, prefix = `${name} `, digits = "1", suffix = ""] = match ?? []
   const nextDigits = String(Number(digits) + 1).padStart(digits.length, "0")
   const ending = nextDigits + suffix
-  return prefix.slice(0, CARD_NAME_MAX_LENGTH - ending.length) + ending
+  return prefix.slice(0, MAX_CARD_NAME_LENGTH - ending.length) + ending
 }
 
 /** Proposes "Table 2" after "Table 1", skipping names that are in use. */

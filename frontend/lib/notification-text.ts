@@ -25,7 +25,7 @@ function describeTapsDigest(
   return {
     title: t("notifications.tapsDigest.title", {
       count: tapCount,
-      date: createFormatters(t).formatShortDate(date),
+      date: createFormatters(t).formatDayAndMonth(date),
     }),
     body: sentences.filter(Boolean).join(" "),
   }

@@ -3,7 +3,7 @@ import { classifyQrContent } from "./qr-content"
 
 const PROPERTY_OPTIONS = { seed: 4, numRuns: 200 }
 
-function classify(content) {
+function classifyContent(content) {
   return classifyQrContent(content, "https://tapsetu.test")
 }
 
@@ -20,11 +20,13 @@ describe("links", () => {
     ["https://bank.in@other.example", "other.example", "disguised_host"],
     ["https://xn--bnk-sla.example", "xn--bnk-sla.example", "disguised_host"],
   ])("reads %j as host %s with warning %s", (content, host, warning) => {
-    expect(classify(content)).toMatchObject({ link: { host, warning } })
+    expect(classifyContent(content)).toMatchObject({ link: { host, warning } })
   })
 
   it("warns of a host with a Cyrillic letter", () => {
-    expect(classify("https://bаnk.example").link.warning).toBe("disguised_host")
+    expect(classifyContent("https://bаnk.example").link.warning).toBe(
+      "disguised_host",
+    )
   })
 
   it.each([
@@ -36,7 +38,7 @@ describe("links", () => {
     "https://example.in is our website",
     "",
   ])("treats %j as text", (content) => {
-    expect(classify(content)).toEqual({ kind: "text" })
+    expect(classifyContent(content)).toEqual({ kind: "text" })
   })
 
   it("reports the host of the URL that it opens", () => {
@@ -46,7 +48,7 @@ describe("links", () => {
 
     fc.assert(
       fc.property(content, (text) => {
-        const { link } = classify(text)
+        const { link } = classifyContent(text)
         return !link || new URL(link.url).hostname === link.host
       }),
       PROPERTY_OPTIONS,
@@ -59,11 +61,16 @@ describe("card links", () => {
     "https://tapsetu.test/q/7KQ4M2XD9RTA",
     "HTTPS://TAPSETU.TEST/N/7kq4m2xd9rta",
   ])("reads the code in %s", (content) => {
-    expect(classify(content)).toEqual({ kind: "card", code: "7KQ4M2XD9RTA" })
+    expect(classifyContent(content)).toEqual({
+      kind: "card",
+      code: "7KQ4M2XD9RTA",
+    })
   })
 
   it("treats a card path on another host as a link", () => {
-    expect(classify("https://other.example/q/7KQ4M2XD9RTA").kind).toBe("link")
+    expect(classifyContent("https://other.example/q/7KQ4M2XD9RTA").kind).toBe(
+      "link",
+    )
   })
 })
 
@@ -73,7 +80,7 @@ describe("UPI links", () => {
     (parameters) => {
       const link = `upi://pay?pa=shop@okbank&pn=Tea%20%26%20Toast${parameters}`
 
-      expect(classify(link)).toEqual({
+      expect(classifyContent(link)).toEqual({
         kind: "upi",
         upiId: "shop@okbank",
         payeeName: "Tea & Toast",
@@ -82,7 +89,9 @@ describe("UPI links", () => {
   )
 
   it("names no payee for a link with two IDs", () => {
-    expect(classify("upi://pay?pa=a@okbank&pa=b@okbank").kind).toBe("text")
+    expect(classifyContent("upi://pay?pa=a@okbank&pa=b@okbank").kind).toBe(
+      "text",
+    )
   })
 })
 
@@ -103,11 +112,13 @@ describe("vCards", () => {
       { phone: "98220 12345", notes: "020 2612 3456\nOwner" },
     ],
   ])("reads %j", (lines, expected) => {
-    expect(classify(buildVCard(...lines)).contact).toMatchObject(expected)
+    expect(classifyContent(buildVCard(...lines)).contact).toMatchObject(
+      expected,
+    )
   })
 
   it("treats a vCard without details as text", () => {
-    expect(classify(buildVCard()).kind).toBe("text")
+    expect(classifyContent(buildVCard()).kind).toBe("text")
   })
 
   it("round-trips any escaped name", () => {
@@ -118,7 +129,9 @@ describe("vCards", () => {
     fc.assert(
       fc.property(name, (value) => {
         const escaped = value.replace(/[\\;,]/g, "\\$&").replace(/\n/g, "\\n")
-        expect(classify(buildVCard(`FN:${escaped}`)).contact.name).toBe(value)
+        expect(classifyContent(buildVCard(`FN:${escaped}`)).contact.name).toBe(
+          value,
+        )
       }),
       PROPERTY_OPTIONS,
     )
@@ -130,7 +143,7 @@ it("classifies any content without throwing", () => {
 
   fc.assert(
     fc.property(prefix, fc.string({ unit: "binary" }), (start, rest) => {
-      expect(classify(start + rest).kind).toEqual(expect.any(String))
+      expect(classifyContent(start + rest).kind).toEqual(expect.any(String))
     }),
     PROPERTY_OPTIONS,
   )

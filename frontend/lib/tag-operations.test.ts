@@ -1,11 +1,6 @@
 import { createFakeTag, FakeNfc } from "@/dev/fakes/fake-nfc"
 import { createTextRecord, createUriRecord } from "./ndef"
-import {
-  getLockObstacle,
-  lockTag,
-  verifyLock,
-  writeTag,
-} from "./tag-operations"
+import { getLockError, lockTag, verifyLock, writeTag } from "./tag-operations"
 
 const CARD_CODE = "7KQ4M2XD9RTA"
 const CARD_RECORD = createUriRecord(`https://tapsetu.test/n/${CARD_CODE}`)
@@ -100,8 +95,8 @@ describe("locking", () => {
     ["unsupported", { access: "unsupported" }],
     ["empty", { records: [] }],
     ["unidentifiable", { id: null }],
-  ])("finds the obstacle %s for a tag with %j", (expected, fields) => {
-    expect(getLockObstacle({ ...confirmedTag, ...fields })).toBe(expected)
+  ])("returns the error %s for a tag with %j", (expected, fields) => {
+    expect(getLockError({ ...confirmedTag, ...fields })).toBe(expected)
   })
 
   it("returns locked when the tag then reads as read-only", async () => {

@@ -22,7 +22,7 @@ type WriteOutcome =
   | { status: "formatted" }
   | { status: "unsupported" | "read_only" | "verification_failed" }
 
-export type LockObstacle =
+export type LockError =
   "unsupported" | "already_locked" | "empty" | "unidentifiable"
 
 export type LockOutcome =
@@ -74,7 +74,7 @@ export async function writeTag(
     : { status: "verification_failed" }
 }
 
-export function getLockObstacle(tag: NfcTag): LockObstacle | null {
+export function getLockError(tag: NfcTag): LockError | null {
   if (tag.access === "unsupported") return "unsupported"
   if (tag.access === "read_only") return "already_locked"
   if (decodeRecords(tag.records).length === 0) return "empty"

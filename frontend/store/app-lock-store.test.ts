@@ -7,12 +7,12 @@ function createEnabledLock() {
   getState().setEnabled(true)
   appState.subscribe(getState().handleAppStatus)
 
-  function spendTime(status, durationMs) {
+  function advanceTimeInState(status, durationMs) {
     appState.setStatus(status)
     jest.setSystemTime(Date.now() + durationMs)
     appState.setStatus("active")
   }
-  return { getState, appState, biometrics, spendTime }
+  return { getState, appState, biometrics, advanceTimeInState }
 }
 
 beforeEach(() => jest.useFakeTimers())
@@ -24,27 +24,27 @@ it.each([
   ["background", -3_600_000, true],
   ["inactive", 120_000, false],
 ])("after %s for %i ms, isLocked is %s", (status, durationMs, expected) => {
-  const { getState, spendTime } = createEnabledLock()
+  const { getState, advanceTimeInState } = createEnabledLock()
 
-  spendTime(status, durationMs)
+  advanceTimeInState(status, durationMs)
 
   expect(getState().isLocked).toBe(expected)
 })
 
 it("does not add up separate stays in the background", () => {
-  const { getState, spendTime } = createEnabledLock()
+  const { getState, advanceTimeInState } = createEnabledLock()
 
-  spendTime("background", 40_000)
-  spendTime("background", 40_000)
+  advanceTimeInState("background", 40_000)
+  advanceTimeInState("background", 40_000)
 
   expect(getState().isLocked).toBe(false)
 })
 
 it("stays unlocked while disabled", () => {
-  const { getState, spendTime } = createEnabledLock()
+  const { getState, advanceTimeInState } = createEnabledLock()
   getState().setEnabled(false)
 
-  spendTime("background", 120_000)
+  advanceTimeInState("background", 120_000)
 
   expect(getState().isLocked).toBe(false)
 })

@@ -1,9 +1,4 @@
-import { act, fireEvent, screen } from "@testing-library/react-native"
-
-export async function pressButton(name) {
-  const button = await screen.findByRole("button", { name })
-  await act(async () => fireEvent.press(button))
-}
+import { act, screen } from "@testing-library/react-native"
 
 export function presentTag(adapters, tag) {
   return act(async () => adapters.nfc.presentTag(tag))
@@ -15,7 +10,7 @@ export async function scanQrCode(adapters, content) {
 }
 
 /** Leaves the app for `durationMs`, by moving `Date.now` forward. */
-export async function spendTimeInBackground({ appState }, durationMs) {
+export async function advanceTimeInBackground({ appState }, durationMs) {
   await act(async () => appState.setStatus("background"))
   const returnTimeMs = Date.now() + durationMs
   const clock = jest.spyOn(Date, "now").mockReturnValue(returnTimeMs)

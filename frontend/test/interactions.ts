@@ -6,6 +6,11 @@ export async function pressButton(name) {
   await act(async () => void fireEvent.press(button))
 }
 
+/** Presses a button that is already rendered, and flushes no async update. */
+export function pressButtonSync(name) {
+  fireEvent.press(screen.getByRole("button", { name }))
+}
+
 export async function fillField(label, text) {
   const field = await screen.findByLabelText(label)
   await act(async () => fireEvent.changeText(field, text))

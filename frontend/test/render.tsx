@@ -5,7 +5,7 @@ import {
 import { createNativeStackNavigator } from "@react-navigation/native-stack"
 import { act, render } from "@testing-library/react-native"
 import { OverlayHost } from "@/components/overlay-host"
-import { ToastHost } from "@/components/toast"
+import { ToastContainer } from "@/components/toast"
 import { createFakeAdapters } from "@/dev/fakes/fake-adapters"
 import { AppProviders } from "@/providers/app-providers"
 import { AppLockGate } from "@/screens/app-lock/app-lock-gate"
@@ -67,7 +67,7 @@ export async function renderScreen(
               ))}
             </Stack.Navigator>
           </OverlayHost>
-          <ToastHost />
+          <ToastContainer />
         </AppLockGate>
       </NavigationContainer>
     </AppProviders>,

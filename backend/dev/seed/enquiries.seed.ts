@@ -13,8 +13,8 @@ import {
 import { findVisibleProfile } from "../../src/repositories/public-profiles.repository.ts"
 import type { SeedContext } from "./seed-context.ts"
 
-const HOUR_MINUTES = 60
-const DAY_MINUTES = 24 * HOUR_MINUTES
+const MINUTES_PER_HOUR = 60
+const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR
 const REPLY_DELAY_MINUTES = 25
 
 // Oldest first.
@@ -23,7 +23,7 @@ const SAMPLE_ENQUIRIES = [
     name: "Meera Iyer",
     phone: "+919876543222",
     message: "Can we book the upstairs room for a book club on Saturday?",
-    ageMinutes: 12 * DAY_MINUTES,
+    ageMinutes: 12 * MINUTES_PER_DAY,
     reply: "Yes, it is yours from 4 to 6 pm.",
     isClosed: true,
   },
@@ -31,7 +31,7 @@ const SAMPLE_ENQUIRIES = [
     name: "Gurpreet Singh",
     phone: "+919876543221",
     message: "Do you sell your chai masala in packets?",
-    ageMinutes: 9 * DAY_MINUTES,
+    ageMinutes: 9 * MINUTES_PER_DAY,
     reply: "We do. 100 g is ₹120 at the counter.",
     isClosed: true,
   },
@@ -39,21 +39,21 @@ const SAMPLE_ENQUIRIES = [
     name: "அருண் குமார்",
     phone: "+919876543220",
     message: "ஃபில்டர் காபி கிடைக்குமா?",
-    ageMinutes: 6 * DAY_MINUTES,
+    ageMinutes: 6 * MINUTES_PER_DAY,
     reply: "Yes, filter coffee is ready from 7 am.",
   },
   {
     name: "Neha Joshi",
     phone: "+919876543219",
     message: "I think I left a blue umbrella at table 4 last evening.",
-    ageMinutes: 4 * DAY_MINUTES,
+    ageMinutes: 4 * MINUTES_PER_DAY,
     reply: "Found it! It is at the billing counter.",
   },
   {
     name: "Dev Patel",
     phone: "+919876543218",
     message: "Thanks, see you at 6.",
-    ageMinutes: 3 * DAY_MINUTES,
+    ageMinutes: 3 * MINUTES_PER_DAY,
     reply: "Your table for four is ready.",
     isClosed: true,
   },
@@ -61,7 +61,7 @@ const SAMPLE_ENQUIRIES = [
     name: "Farah Ansari",
     phone: "+919876543217",
     message: "Is there parking near the café?",
-    ageMinutes: DAY_MINUTES,
+    ageMinutes: MINUTES_PER_DAY,
     reply:
       "Two-wheelers can park right outside. For cars, there is pay-and-park behind the college gate.",
   },
@@ -69,13 +69,13 @@ const SAMPLE_ENQUIRIES = [
     name: "Karthik S",
     phone: "+919876543215",
     message: "Do you have Jain options?",
-    ageMinutes: 3 * HOUR_MINUTES,
+    ageMinutes: 3 * MINUTES_PER_HOUR,
   },
   {
     name: "प्रिया देशमुख",
     phone: "+919876543216",
     message: "रविवारी सकाळी उघडे असता का?",
-    ageMinutes: HOUR_MINUTES,
+    ageMinutes: MINUTES_PER_HOUR,
   },
   {
     name: "Rohan Mehta",

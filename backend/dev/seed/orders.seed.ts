@@ -3,7 +3,7 @@ import { subHours } from "date-fns/subHours"
 import { upsertMembership } from "../../src/repositories/memberships.repository.ts"
 import {
   insertOrder,
-  updateOrderStatus,
+  recordOrderStatus,
 } from "../../src/repositories/orders.repository.ts"
 import type { OrderStatus } from "../../src/rules/orders.ts"
 import type { Order } from "../../src/schemas/orders.schemas.ts"
@@ -51,7 +51,7 @@ export async function seedOrders({
     const order = await insertOrder(database, { ownerId, items }, placedAt)
     for (const { status, ageHours, note = null } of changes) {
       const at = subHours(now, ageHours)
-      await updateOrderStatus(database, order.id, { status, at, note })
+      await recordOrderStatus(database, order.id, { status, at, note })
     }
   }
   await upsertMembership(database, {

@@ -3,7 +3,7 @@ import { randomUUID } from "node:crypto"
 import { storeMedia } from "../../src/services/media-files.ts"
 import { reserveSlug } from "../../src/repositories/profile-slugs.repository.ts"
 import { insertProfile } from "../../src/repositories/profiles.repository.ts"
-import { drawCafePictures } from "./cafe-pictures.ts"
+import { drawCafePhotos } from "./cafe-photos.ts"
 import { createSamplePdf } from "./sample-pdf.ts"
 import type { SeedContext } from "./seed-context.ts"
 
@@ -50,8 +50,8 @@ export async function seedProfiles({
     storeMedia(database, dependencies, ownerId, content)
 
   const photoKeys = []
-  for (const picture of await drawCafePictures()) {
-    photoKeys.push(await storeFile(picture))
+  for (const photo of await drawCafePhotos()) {
+    photoKeys.push(await storeFile(photo))
   }
   const brochure = createSamplePdf("Chai Katta", BROCHURE_LINES)
   const brochureKey = await storeFile(brochure)

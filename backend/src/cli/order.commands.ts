@@ -5,7 +5,7 @@ import {
   insertOrder,
   listOrdersByStatus,
   lockOrder,
-  updateOrderStatus,
+  recordOrderStatus,
 } from "../repositories/orders.repository.ts"
 import {
   isOrderInProgress,
@@ -31,7 +31,7 @@ import {
 import { OWNER_ARGUMENT_HELP, resolveOwner } from "./resolve-owner.ts"
 
 const MAX_QUANTITY = 10_000
-const NOTE_MAX_LENGTH = 200
+const MAX_NOTE_LENGTH = 200
 
 const parseSku = createChoiceParser(PRODUCT_SKUS)
 const parseStatus = createChoiceParser(ORDER_STATUSES)
@@ -103,7 +103,7 @@ async function advanceOrder(
       )
     }
     const note = change.note ?? null
-    await updateOrderStatus(transaction, order.id, { status, at: now, note })
+    await recordOrderStatus(transaction, order.id, { status, at: now, note })
     await notifyOwner(transaction, { ...order, status }, now)
     return status
   })
@@ -154,7 +154,7 @@ export function addOrderCommands(program: Command, context: CliContext): void {
     .option(
       "--note <text>",
       "shown to the owner, such as a tracking number",
-      createTextParser({ maxLength: NOTE_MAX_LENGTH }),
+      createTextParser({ maxLength: MAX_NOTE_LENGTH }),
     )
     .action(
       (

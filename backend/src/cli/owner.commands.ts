@@ -31,7 +31,7 @@ import {
 } from "./format-output.ts"
 import { OWNER_ARGUMENT_HELP, resolveOwner } from "./resolve-owner.ts"
 
-const PLAN_MAX_LENGTH = 40
+const MAX_PLAN_LENGTH = 40
 
 type MembershipOptions = { plan: string; endsOn: Date }
 
@@ -171,7 +171,7 @@ export function addOwnerCommands(program: Command, context: CliContext): void {
     .requiredOption(
       "--plan <name>",
       "shown to the owner",
-      createTextParser({ maxLength: PLAN_MAX_LENGTH }),
+      createTextParser({ maxLength: MAX_PLAN_LENGTH }),
     )
     .requiredOption(
       "--ends-on <date>",

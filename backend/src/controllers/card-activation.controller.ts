@@ -99,8 +99,8 @@ export async function activateCard(
 
     const card = { ...cardKey, ...destination, name: body.name }
     if (!(await claimCard(transaction, card, now))) {
-      const winner = await findCardOwnership(transaction, body.code)
-      throw createOwnershipError(winner?.ownerId === user.id)
+      const currentOwnership = await findCardOwnership(transaction, body.code)
+      throw createOwnershipError(currentOwnership?.ownerId === user.id)
     }
     await replaceTimeWindows(transaction, id, timeWindows)
     await insertHistoryEntry(

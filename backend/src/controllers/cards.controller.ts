@@ -11,7 +11,7 @@ import {
   findCard,
   listCards,
   replaceTimeWindows,
-  saveCard,
+  updateCardIfCurrent,
   type CardKey,
 } from "../repositories/cards.repository.ts"
 import { insertUpiChangeAlerts } from "../repositories/upi-change-alerts.repository.ts"
@@ -116,7 +116,7 @@ export async function updateCard({
     body,
   )
 
-  const isSaved = await saveCard(transaction, {
+  const isSaved = await updateCardIfCurrent(transaction, {
     ...cardKey,
     ...routing,
     name: body.name ?? card.name,

@@ -18,7 +18,7 @@ import type { Media, MediaQuery } from "../schemas/media.schemas.ts"
 
 const MEDIA_QUOTA_BYTES = 2 * 1024 ** 3
 
-const UPLOAD_RATE_LIMIT: RateLimit = {
+const UPLOAD_LIMIT: RateLimit = {
   name: "media-upload",
   maxCount: 600,
   windowSeconds: 60 * 60,
@@ -31,7 +31,7 @@ export async function uploadMedia({
   response,
   user,
 }: OwnerContext): Promise<Media> {
-  await consumeRateLimit(database, UPLOAD_RATE_LIMIT, user.id)
+  await consumeRateLimit(database, UPLOAD_LIMIT, user.id)
 
   return processUploadedFile(request, response, async (content) => {
     const usedByteCount = await sumMediaBytes(database, user.id)

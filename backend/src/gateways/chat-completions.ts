@@ -1,5 +1,5 @@
 import { z } from "zod"
-import { ASSISTANT_ANSWER_MAX_LENGTH } from "../rules/support-limits.ts"
+import { MAX_ASSISTANT_ANSWER_LENGTH } from "../rules/support-limits.ts"
 
 export type ChatCompletionsConfig = {
   /** The server's address, with or without the API's version path. */
@@ -19,7 +19,7 @@ const choiceSchema = z.object({
     .refine((reason) => !["length", "content_filter"].includes(reason))
     .nullish(),
   message: z.object({
-    content: z.string().trim().min(1).max(ASSISTANT_ANSWER_MAX_LENGTH),
+    content: z.string().trim().min(1).max(MAX_ASSISTANT_ANSWER_LENGTH),
   }),
 })
 

@@ -52,7 +52,7 @@ export async function findCard(
 }
 
 /** Returns false, changing nothing, if `card.updatedAt` is stale. */
-export async function saveCard(
+export async function updateCardIfCurrent(
   database: Queryable,
   card: CardKey & Destination & Pick<Card, "name" | "state" | "updatedAt">,
 ): Promise<boolean> {

@@ -62,7 +62,7 @@ export async function insertOrder(
   )
 }
 
-export async function updateOrderStatus(
+export async function recordOrderStatus(
   database: Queryable,
   orderId: string,
   change: StatusChange,

@@ -13,7 +13,7 @@ const submitCode = (code, { api } = owner) =>
 const getSentCode = () => server.smsGateway.sentMessages.at(-1).variables.code
 const getWrongCode = () => (getSentCode() === "000000" ? "111111" : "000000")
 
-async function repeat(count, action) {
+async function repeatAction(count, action) {
   for (let index = 0; index < count; index++) await action(index)
 }
 
@@ -71,7 +71,7 @@ describe("POST /auth/phone/start", () => {
   })
 
   it("sends at most 5 codes an hour for one account", async () => {
-    await repeat(6, async (index) => {
+    await repeatAction(6, async (index) => {
       await requestCode(`987654321${index}`)
       server.clock.advanceSeconds(30)
     })
@@ -80,7 +80,9 @@ describe("POST /auth/phone/start", () => {
   })
 
   it("sends at most 5 codes an hour to one number", async () => {
-    await repeat(6, async () => requestCode(PHONE, await signInUnverified()))
+    await repeatAction(6, async () =>
+      requestCode(PHONE, await signInUnverified()),
+    )
 
     expect(server.smsGateway.sentMessages).toHaveLength(5)
   })
@@ -95,7 +97,7 @@ describe("POST /auth/phone/start", () => {
 
   it("allows an immediate retry after gateway failures", async () => {
     server.smsGateway.isFailing = true
-    await repeat(6, () => requestCode())
+    await repeatAction(6, () => requestCode())
     server.smsGateway.isFailing = false
 
     expect((await requestCode()).status).toBe(200)
@@ -151,7 +153,7 @@ describe("POST /auth/phone/verify", () => {
   })
 
   it("returns 429 after 5 wrong codes, even after a resend to another number", async () => {
-    await repeat(5, () => submitCode(getWrongCode()))
+    await repeatAction(5, () => submitCode(getWrongCode()))
     server.clock.advanceSeconds(30)
     await requestCode("9123456789")
 
@@ -159,7 +161,7 @@ describe("POST /auth/phone/verify", () => {
   })
 
   it("returns 429 after 5 wrong codes for the number from another account", async () => {
-    await repeat(5, () => submitCode(getWrongCode()))
+    await repeatAction(5, () => submitCode(getWrongCode()))
     const otherOwner = await signInUnverified()
     await requestCode(PHONE, otherOwner)
 

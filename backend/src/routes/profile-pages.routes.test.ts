@@ -4,7 +4,7 @@ import fc from "fast-check"
 import { beforeEach, describe, expect, it } from "vitest"
 
 import { setProfileSuspension } from "../repositories/profiles.repository.ts"
-import { PROFILE_MAX_LENGTHS } from "../rules/profile-limits.ts"
+import { MAX_PROFILE_LENGTHS } from "../rules/profile-limits.ts"
 import { uploadPdf, uploadPhoto } from "../test/media.factories.ts"
 import { createProfile, patchProfile } from "../test/profiles.factories.ts"
 import { setUpTestServer } from "../test/test-server.ts"
@@ -64,7 +64,7 @@ describe("GET /p/:slug", () => {
   })
 
   it("stays under 30 KB compressed with every field at its limit", async () => {
-    const { linkLabel, ...maxLengths } = PROFILE_MAX_LENGTHS
+    const { linkLabel, ...maxLengths } = MAX_PROFILE_LENGTHS
     const consonants = "कखगघचछजझटठडढणतथदधनपफबभमयरलवशषसह"
     const pathCharacters = "abcdefghijklmnopqrstuvwxyz0123456789"
     const fields = Object.fromEntries(

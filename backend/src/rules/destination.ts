@@ -1,5 +1,5 @@
 import { parseCardLink } from "./card-code.ts"
-import { PAYEE_NAME_MAX_LENGTH, UPI_LINK_MAX_LENGTH } from "./card-limits.ts"
+import { MAX_PAYEE_NAME_LENGTH, MAX_UPI_LINK_LENGTH } from "./card-limits.ts"
 import { normalizeHttpsUrl } from "./https-url.ts"
 import { buildInstagramLink, normalizeInstagramHandle } from "./instagram.ts"
 import type { RuleResult } from "./rule-result.ts"
@@ -77,12 +77,12 @@ function normalizeUpiDestination(input: DestinationInput): DestinationResult {
 
   const payeeName = normalizeText(
     input.payeeName?.trim() || payee.value.payeeName,
-    { maxLength: PAYEE_NAME_MAX_LENGTH, isRequired: true },
+    { maxLength: MAX_PAYEE_NAME_LENGTH, isRequired: true },
   )
   if (!payeeName.ok) return { ...payeeName, field: "payeeName" }
 
   const link = buildUpiLink({ ...payee.value, payeeName: payeeName.value })
-  if (link.length > UPI_LINK_MAX_LENGTH) {
+  if (link.length > MAX_UPI_LINK_LENGTH) {
     return { ok: false, error: "payment_qr_too_long", field: "destValue" }
   }
   return toLinkDestination("upi", { ok: true, value: link })

@@ -1,7 +1,7 @@
 import isFQDN from "validator/lib/isFQDN.js"
 import type { RuleResult } from "./rule-result.ts"
 
-const URL_MAX_LENGTH = 2048
+const MAX_URL_LENGTH = 2048
 
 // The lookahead keeps "example.in:8443" from being read as a scheme.
 const SCHEME_PATTERN = /^[a-z][a-z\d+.-]*:(?!\d+(?:[/?#]|$))/i
@@ -40,7 +40,7 @@ export function parseTypedUrl(input: string): URL | null {
 export function normalizeHttpsUrl(
   input: string,
 ): RuleResult<string, HttpsUrlError> {
-  if (input.length > URL_MAX_LENGTH) return { ok: false, error: "url_too_long" }
+  if (input.length > MAX_URL_LENGTH) return { ok: false, error: "url_too_long" }
   if (trimPadding(input) === "") return { ok: false, error: "required" }
 
   const url = parseTypedUrl(input)
@@ -55,7 +55,7 @@ export function normalizeHttpsUrl(
   if (!isFQDN(url.hostname, { allow_underscores: true })) {
     return { ok: false, error: "invalid_url" }
   }
-  if (url.href.length > URL_MAX_LENGTH) {
+  if (url.href.length > MAX_URL_LENGTH) {
     return { ok: false, error: "url_too_long" }
   }
   return { ok: true, value: url.href }

@@ -3,9 +3,9 @@ import { normalizeOptionalEmail } from "./email-address.ts"
 import { normalizeHttpsUrl, trimPadding } from "./https-url.ts"
 import { stripPhoneSeparators } from "./phone-number.ts"
 import {
-  PROFILE_MAX_LENGTHS,
-  SLUG_MAX_LENGTH,
-  SLUG_MIN_LENGTH,
+  MAX_PROFILE_LENGTHS,
+  MAX_SLUG_LENGTH,
+  MIN_SLUG_LENGTH,
 } from "./profile-limits.ts"
 import type { RuleResult } from "./rule-result.ts"
 import { normalizeText, type TextConstraints } from "./text.ts"
@@ -39,17 +39,17 @@ export function normalizeSlug(input: string): RuleResult<string> {
     .replace(/^-|-$/g, "")
 
   if (!/^[a-z\d-]*$/.test(value)) return { ok: false, error: "invalid_slug" }
-  if (value.length < SLUG_MIN_LENGTH || value.length > SLUG_MAX_LENGTH) {
+  if (value.length < MIN_SLUG_LENGTH || value.length > MAX_SLUG_LENGTH) {
     return { ok: false, error: "invalid_slug_length" }
   }
   return { ok: true, value }
 }
 
 function createTextRule(
-  field: keyof typeof PROFILE_MAX_LENGTHS,
+  field: keyof typeof MAX_PROFILE_LENGTHS,
   constraints?: Omit<TextConstraints, "maxLength">,
 ) {
-  const maxLength = PROFILE_MAX_LENGTHS[field]
+  const maxLength = MAX_PROFILE_LENGTHS[field]
   return (input: string) => normalizeText(input, { maxLength, ...constraints })
 }
 

@@ -19,7 +19,7 @@ export const SUPPORT_MESSAGE_CONSTRAINTS = {
   isMultiline: true,
 } satisfies TextConstraints
 
-export const SUPPORT_TRANSCRIPT_MAX_LENGTH = 20_000
+export const MAX_SUPPORT_TRANSCRIPT_LENGTH = 20_000
 export const MAX_SUPPORT_REQUESTS_PER_DAY = 20
 export const MAX_SUPPORT_REPLIES_PER_DAY = 100
 
@@ -29,6 +29,6 @@ export const ASSISTANT_QUESTION_CONSTRAINTS = {
   isMultiline: true,
 } satisfies TextConstraints
 
-export const ASSISTANT_ANSWER_MAX_LENGTH = 4_000
-export const ASSISTANT_MAX_MESSAGE_COUNT = 50
+export const MAX_ASSISTANT_ANSWER_LENGTH = 4_000
+export const MAX_ASSISTANT_MESSAGE_COUNT = 50
 export const MAX_ASSISTANT_QUESTIONS_PER_HOUR = 1_000

@@ -1,4 +1,4 @@
-import { UPI_ID_MAX_LENGTH, UPI_LINK_MAX_LENGTH } from "./card-limits.ts"
+import { MAX_UPI_ID_LENGTH, MAX_UPI_LINK_LENGTH } from "./card-limits.ts"
 import { convertToAsciiDigits } from "./digits.ts"
 import { trimPadding } from "./https-url.ts"
 import type { RuleResult } from "./rule-result.ts"
@@ -53,7 +53,7 @@ export function normalizeUpiId(input: string): RuleResult<string, UpiIdError> {
   if (MISSING_HANDLE_PATTERN.test(upiId)) {
     return { ok: false, error: "upi_id_missing_handle" }
   }
-  if (upiId.length > UPI_ID_MAX_LENGTH || !UPI_ID_PATTERN.test(upiId)) {
+  if (upiId.length > MAX_UPI_ID_LENGTH || !UPI_ID_PATTERN.test(upiId)) {
     return { ok: false, error: "invalid_upi_id" }
   }
   return { ok: true, value: upiId }
@@ -69,7 +69,7 @@ function readParameters(
   const text = trimPadding(input)
   if (text.startsWith(EMV_PREFIX)) return { ok: false, error: "payment_qr_emv" }
   if (!isUpiLink(text)) return { ok: false, error: "payment_qr_not_upi" }
-  if (text.length > UPI_LINK_MAX_LENGTH) {
+  if (text.length > MAX_UPI_LINK_LENGTH) {
     return { ok: false, error: "payment_qr_too_long" }
   }
   const query = PAYMENT_LINK_PATTERN.exec(text)?.[1]

@@ -1,8 +1,8 @@
 import { z } from "zod"
 import { ARTICLE_IDS } from "../help/help-content.ts"
 import {
-  ASSISTANT_ANSWER_MAX_LENGTH,
-  ASSISTANT_MAX_MESSAGE_COUNT,
+  MAX_ASSISTANT_ANSWER_LENGTH,
+  MAX_ASSISTANT_MESSAGE_COUNT,
   ASSISTANT_QUESTION_CONSTRAINTS,
 } from "../rules/support-limits.ts"
 import { createTextSchema, languageSchema } from "./common.schemas.ts"
@@ -14,14 +14,14 @@ const chatMessageSchema = z.discriminatedUnion("role", [
   }),
   z.object({
     role: z.literal("assistant"),
-    text: z.string().max(ASSISTANT_ANSWER_MAX_LENGTH),
+    text: z.string().max(MAX_ASSISTANT_ANSWER_LENGTH),
   }),
 ])
 
 export const assistantRequestSchema = z.object({
   messages: z
     .array(chatMessageSchema)
-    .max(ASSISTANT_MAX_MESSAGE_COUNT)
+    .max(MAX_ASSISTANT_MESSAGE_COUNT)
     .meta({ description: "Oldest first. The last one is the question." }),
   language: languageSchema,
 })

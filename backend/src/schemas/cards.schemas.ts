@@ -1,6 +1,6 @@
 import { z } from "zod"
 import { normalizeCardCode } from "../rules/card-code.ts"
-import { CARD_NAME_MAX_LENGTH } from "../rules/card-limits.ts"
+import { MAX_CARD_NAME_LENGTH } from "../rules/card-limits.ts"
 import {
   createRuleSchema,
   createTextSchema,
@@ -53,7 +53,7 @@ export const cardCodeInputSchema = z.object({
 export type CardCodeInput = z.output<typeof cardCodeInputSchema>
 
 const cardNameSchema = createTextSchema({
-  maxLength: CARD_NAME_MAX_LENGTH,
+  maxLength: MAX_CARD_NAME_LENGTH,
   isRequired: true,
 })
 

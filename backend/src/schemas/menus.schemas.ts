@@ -1,7 +1,7 @@
 import { z } from "zod"
 import {
-  MENU_MAX_PHOTO_COUNT,
-  MENU_NAME_MAX_LENGTH,
+  MAX_MENU_PHOTO_COUNT,
+  MAX_MENU_NAME_LENGTH,
 } from "../rules/card-limits.ts"
 import { createTextSchema, timestampSchema } from "./common.schemas.ts"
 import { mediaKeySchema } from "./media.schemas.ts"
@@ -18,11 +18,11 @@ export const menuSchema = z
 export type Menu = z.output<typeof menuSchema>
 
 const menuFieldsSchema = z.object({
-  name: createTextSchema({ maxLength: MENU_NAME_MAX_LENGTH, isRequired: true }),
+  name: createTextSchema({ maxLength: MAX_MENU_NAME_LENGTH, isRequired: true }),
   mediaKeys: z
     .array(mediaKeySchema)
     .min(1, "required")
-    .max(MENU_MAX_PHOTO_COUNT)
+    .max(MAX_MENU_PHOTO_COUNT)
     .meta({ description: "One PDF, or photos in display order." }),
 })
 

@@ -6,9 +6,9 @@ import {
   PROFILE_RULES,
 } from "../rules/profile-fields.ts"
 import {
-  PROFILE_MAX_LENGTHS,
-  PROFILE_MAX_LINK_COUNT,
-  PROFILE_MAX_PHOTO_COUNT,
+  MAX_PROFILE_LENGTHS,
+  MAX_PROFILE_LINK_COUNT,
+  MAX_PROFILE_PHOTO_COUNT,
 } from "../rules/profile-limits.ts"
 import { createRuleSchema, timestampSchema } from "./common.schemas.ts"
 import { mediaKeySchema } from "./media.schemas.ts"
@@ -61,8 +61,8 @@ const profileFieldsSchema = z
     email: createRuleSchema(PROFILE_RULES.email),
     address: createRuleSchema(PROFILE_RULES.address),
     openingHours: createRuleSchema(PROFILE_RULES.openingHours),
-    photoKeys: z.array(mediaKeySchema).max(PROFILE_MAX_PHOTO_COUNT),
-    links: z.array(linkSchema).max(PROFILE_MAX_LINK_COUNT),
+    photoKeys: z.array(mediaKeySchema).max(MAX_PROFILE_PHOTO_COUNT),
+    links: z.array(linkSchema).max(MAX_PROFILE_LINK_COUNT),
     brochureKey: mediaKeySchema.nullable(),
     published: z.boolean(),
   })
@@ -88,7 +88,7 @@ export type ProfileUpdate = z.output<typeof profileUpdateSchema>
 export const slugSuggestionQuerySchema = z.object({
   text: z
     .string()
-    .max(PROFILE_MAX_LENGTHS.name)
+    .max(MAX_PROFILE_LENGTHS.name)
     .describe("A name in any script, or a slug to check"),
   profileId: z.uuid().optional().describe("The profile being edited"),
 })

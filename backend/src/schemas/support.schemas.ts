@@ -3,7 +3,7 @@ import {
   SUPPORT_CATEGORIES,
   SUPPORT_MESSAGE_CONSTRAINTS,
   SUPPORT_SUBJECT_CONSTRAINTS,
-  SUPPORT_TRANSCRIPT_MAX_LENGTH,
+  MAX_SUPPORT_TRANSCRIPT_LENGTH,
 } from "../rules/support-limits.ts"
 import { createTextSchema, timestampSchema } from "./common.schemas.ts"
 import { mediaKeySchema } from "./media.schemas.ts"
@@ -43,7 +43,7 @@ export const newSupportRequestSchema = z
     message: createTextSchema(SUPPORT_MESSAGE_CONSTRAINTS),
     screenshotKey: mediaKeySchema.nullish(),
     transcript: createTextSchema({
-      maxLength: SUPPORT_TRANSCRIPT_MAX_LENGTH,
+      maxLength: MAX_SUPPORT_TRANSCRIPT_LENGTH,
       isMultiline: true,
     }).nullish(),
   })

@@ -1,7 +1,7 @@
 import { randomInt } from "node:crypto"
 import anyAscii from "any-ascii"
 
-import { SLUG_MAX_LENGTH, SLUG_MIN_LENGTH } from "../rules/profile-limits.ts"
+import { MAX_SLUG_LENGTH, MIN_SLUG_LENGTH } from "../rules/profile-limits.ts"
 
 // Devanagari, Bengali and Gujarati; then Tamil, Telugu and Kannada.
 const NORTHERN_CONSONANTS = "क-हক-হક-હ"
@@ -33,7 +33,7 @@ function romanizeText(text: string): string {
 }
 
 function appendSuffix(slug: string, suffix: string): string {
-  const prefix = slug.slice(0, SLUG_MAX_LENGTH - suffix.length)
+  const prefix = slug.slice(0, MAX_SLUG_LENGTH - suffix.length)
   return prefix.replace(/-$/, "") + suffix
 }
 
@@ -44,7 +44,7 @@ export function listSlugCandidates(text: string): string[] {
     .match(/[a-z\d]+/g)
   const joinedWords = words?.join("-") ?? "my"
   const slug =
-    joinedWords.length < SLUG_MIN_LENGTH
+    joinedWords.length < MIN_SLUG_LENGTH
       ? `${joinedWords}-profile`
       : joinedWords
 

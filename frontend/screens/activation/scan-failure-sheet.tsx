@@ -70,7 +70,7 @@ export function ScanFailureSheet({
   const ownCard = useCards().data?.find(({ code }) => code === failure.code)
   const { appearance, title, advice } = describeFailure(failure, t)
 
-  function getRemedy(): Action | undefined {
+  function getRecoveryAction(): Action | undefined {
     if (failure.code === null) return undefined
     const { code, error } = failure
     if (ownCard) {
@@ -98,7 +98,7 @@ export function ScanFailureSheet({
       onPress: () => onRetry(code),
     }
   }
-  const remedy = getRemedy()
+  const recoveryAction = getRecoveryAction()
 
   return (
     <BottomSheet
@@ -107,11 +107,11 @@ export function ScanFailureSheet({
       title={title}
       footer={
         <>
-          {remedy && <Button {...remedy} />}
+          {recoveryAction && <Button {...recoveryAction} />}
           <Button
             label={t("activation.scanAgain")}
             icon="scan-outline"
-            variant={remedy ? "secondary" : "primary"}
+            variant={recoveryAction ? "secondary" : "primary"}
             onPress={onClose}
           />
         </>

@@ -5,7 +5,10 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { Badge } from "@/components/badge"
 import { Button } from "@/components/button"
-import { useConfirmDiscard, useDiscardGuard } from "@/components/discard-guard"
+import {
+  useConfirmedDiscard,
+  useDiscardGuard,
+} from "@/components/discard-guard"
 import { ListGroup } from "@/components/list-group"
 import { ListRow } from "@/components/list-row"
 import { Notice } from "@/components/notice"
@@ -52,7 +55,6 @@ export function SetupStep({
   const { phone, publicBaseUrl } = useCurrentUser()
   const activation = useCardActivation()
   const { changeDestinations } = useCardEdits()
-  const confirmDiscard = useConfirmDiscard()
   const showChoiceError = useChoiceErrorToast()
   const form = useForm<ActivationFormValues, unknown, CardSetup>({
     defaultValues: {
@@ -86,9 +88,7 @@ export function SetupStep({
     showChoiceError,
   )
 
-  async function returnToScanner() {
-    if (!isDirty || (await confirmDiscard())) onScanAgain()
-  }
+  const returnToScanner = useConfirmedDiscard(isDirty, onScanAgain)
 
   const { error } = activation
   const footer = (

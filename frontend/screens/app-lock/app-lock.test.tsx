@@ -7,7 +7,8 @@ import { TextField } from "@/components/text-field"
 import { useDeviceConfirmation } from "@/components/use-device-confirmation"
 import { createFakeAdapters } from "@/dev/fakes/fake-adapters"
 import { readStoredSession } from "@/services/session/stored-session"
-import { pressButton, spendTimeInBackground } from "@/test/device-actions"
+import { advanceTimeInBackground } from "@/test/device-actions"
+import { pressButton } from "@/test/interactions"
 import { renderWithProviders } from "@/test/render"
 import { buildUser } from "@/test/session"
 import { AppLockRow } from "./app-lock-row"
@@ -48,7 +49,7 @@ describe("AppLockGate", () => {
   it("does not prompt while the lock is off", async () => {
     const { adapters } = await renderLock(accountData, { appLock: false })
 
-    await spendTimeInBackground(adapters, 120_000)
+    await advanceTimeInBackground(adapters, 120_000)
 
     expect(adapters.biometrics.promptMessages).toEqual([])
   })
@@ -94,7 +95,7 @@ describe("AppLockGate", () => {
     const { adapters } = await renderLock(<NameForm />)
     fireEvent.changeText(screen.getByLabelText("Name"), "Chai Katta")
 
-    await spendTimeInBackground(adapters, 90_000)
+    await advanceTimeInBackground(adapters, 90_000)
 
     expect(adapters.biometrics.promptMessages).toHaveLength(2)
     expect(screen.getByDisplayValue("Chai Katta")).toBeVisible()
@@ -166,7 +167,7 @@ describe("AppLockRow", () => {
     act(() => adapters.network.setOnline(false))
     await pressSwitch()
     adapters.biometrics.result = "cancelled"
-    await spendTimeInBackground(adapters, 120_000)
+    await advanceTimeInBackground(adapters, 120_000)
     await signOutFromLockScreen()
     unmount()
 

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native"
 import { NewSupportRequestScreen } from "@/screens/support/new-support-request-screen"
 import { createErrorResponse } from "@/test/fake-api"
+import { pressButtonSync } from "@/test/interactions"
 import { renderScreen } from "@/test/render"
 import { buildSupportRequest } from "@/test/support"
 import { AssistantScreen } from "./assistant-screen"
@@ -19,13 +20,9 @@ async function renderAssistant({ routes, ...options } = {}) {
   return result
 }
 
-function pressButton(name) {
-  fireEvent.press(screen.getByRole("button", { name }))
-}
-
 function askQuestion(text = "Pause my card") {
   fireEvent.changeText(screen.getByLabelText("Ask a question"), text)
-  pressButton("Send")
+  pressButtonSync("Send")
 }
 
 const findAnswer = () => screen.findByText("Taps still count.")
@@ -33,7 +30,7 @@ const findAnswer = () => screen.findByText("Taps still count.")
 it("answers a suggested question", async () => {
   const { api } = await renderAssistant()
 
-  pressButton("How many taps today?")
+  pressButtonSync("How many taps today?")
 
   await findAnswer()
   expect(api.getRequests("POST /assistant")[0].body).toEqual({
@@ -44,7 +41,7 @@ it("answers a suggested question", async () => {
 
 it("asks in the chosen language", async () => {
   const { api } = await renderAssistant()
-  pressButton("Answer language: English")
+  pressButtonSync("Answer language: English")
   fireEvent.press(await screen.findByRole("radio", { name: /தமிழ்/ }))
   await screen.findByRole("button", { name: "Answer language: தமிழ்" })
 
@@ -77,7 +74,7 @@ it("retries a failed question without repeating it", async () => {
   await screen.findByText(/busy right now/)
   api.setRoutes({ "POST /assistant": ANSWER })
 
-  pressButton("Retry")
+  pressButtonSync("Retry")
 
   await findAnswer()
   expect(screen.getAllByText("Pause my card")).toHaveLength(1)
@@ -131,9 +128,9 @@ it("clears the chat after a confirmation", async () => {
   askQuestion()
   await findAnswer()
 
-  pressButton("Clear chat")
+  pressButtonSync("Clear chat")
   await screen.findByText("Clear this chat?")
-  pressButton("Clear chat")
+  pressButtonSync("Clear chat")
 
   expect(await screen.findByText("How can I help?")).toBeVisible()
 })

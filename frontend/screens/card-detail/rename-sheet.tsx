@@ -2,7 +2,7 @@ import { FormProvider, useForm } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 import { BottomSheet } from "@/components/bottom-sheet"
 import { Button } from "@/components/button"
-import { useConfirmDiscard } from "@/components/discard-guard"
+import { useConfirmedDiscard } from "@/components/discard-guard"
 import { unwrapRuleResult } from "@/lib/forms"
 import type { Card } from "@/services/api/cards"
 import { CardNameField, normalizeCardName } from "../cards/card-name-field"
@@ -13,7 +13,6 @@ type RenameSheetProps = { card: Card; onClose: () => void }
 export function RenameSheet({ card, onClose }: RenameSheetProps) {
   const { t } = useTranslation()
   const { renameCard } = useCardEdits()
-  const confirmDiscard = useConfirmDiscard()
   const form = useForm({ defaultValues: { name: card.name } })
   const { isDirty, isSubmitting } = form.formState
 
@@ -23,9 +22,7 @@ export function RenameSheet({ card, onClose }: RenameSheetProps) {
     onClose()
   })
 
-  async function requestClose() {
-    if (!isDirty || (await confirmDiscard())) onClose()
-  }
+  const requestClose = useConfirmedDiscard(isDirty, onClose)
 
   return (
     <BottomSheet

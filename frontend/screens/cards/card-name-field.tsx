@@ -1,4 +1,4 @@
-import { CARD_NAME_MAX_LENGTH } from "@rules/card-limits"
+import { MAX_CARD_NAME_LENGTH } from "@rules/card-limits"
 import { normalizeText } from "@rules/text"
 import { useFormContext } from "react-hook-form"
 import { useTranslation } from "react-i18next"
@@ -7,7 +7,7 @@ import { FormField } from "@/components/form-field"
 
 export function normalizeCardName(input: string) {
   return normalizeText(input, {
-    maxLength: CARD_NAME_MAX_LENGTH,
+    maxLength: MAX_CARD_NAME_LENGTH,
     isRequired: true,
   })
 }
@@ -27,7 +27,7 @@ export function CardNameField(inputProps: CardNameFieldProps) {
       label={t("cardDetail.nameLabel")}
       hint={t("cardDetail.nameHint")}
       placeholder={t("cardDetail.namePlaceholder")}
-      characterLimit={CARD_NAME_MAX_LENGTH}
+      characterLimit={MAX_CARD_NAME_LENGTH}
       returnKeyType="done"
       {...inputProps}
     />

@@ -2,7 +2,7 @@ import { useState } from "react"
 import { useForm } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 
-import { useConfirmDiscard } from "@/components/discard-guard"
+import { useConfirmedDiscard } from "@/components/discard-guard"
 import { Notice } from "@/components/notice"
 import { Screen } from "@/components/screen"
 import {
@@ -35,7 +35,6 @@ export function VisitingCardForm({
   const [defaultValues] = useState(() => parseVisitingCard(lines))
   const form = useForm({ defaultValues })
   const { isDirty } = form.formState
-  const confirmDiscard = useConfirmDiscard()
   const { takePhoto } = useCardPhotoActions(onRetake)
   const { saveContact, contactId } = useContactSaving({
     isDirty: isDirty || lines.length > 0,
@@ -49,10 +48,8 @@ export function VisitingCardForm({
     form.setValue(field, value, { shouldDirty: true, shouldValidate: true })
   }
 
-  async function retakePhoto() {
-    // A new photo resets the form.
-    if (!isDirty || (await confirmDiscard())) await takePhoto.onPress()
-  }
+  // A new photo resets the form.
+  const retakePhoto = useConfirmedDiscard(isDirty, takePhoto.onPress)
 
   return (
     <Screen

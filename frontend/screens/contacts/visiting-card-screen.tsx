@@ -20,7 +20,7 @@ export function VisitingCardScreen({
   const { photo } = route.params
   const { data: lines } = useQuery({
     queryKey: queryKeys.recognizedText(photo.uri),
-    // A recognition error has the same remedy as an unreadable photo.
+    // A recognition error is handled like an unreadable photo.
     queryFn: () => textRecognition.recognizeLines(photo.uri).catch(() => []),
     staleTime: "static",
     gcTime: 0,

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { BottomSheet } from "@/components/bottom-sheet"
 import { Button } from "@/components/button"
-import { useConfirmDiscard } from "@/components/discard-guard"
+import { useConfirmedDiscard } from "@/components/discard-guard"
 import { Notice } from "@/components/notice"
 import { useCurrentUser } from "@/services/api/account"
 import type { Card } from "@/services/api/cards"
@@ -39,7 +39,6 @@ export function DestinationSheet({
   const { t } = useTranslation()
   const { phone, publicBaseUrl } = useCurrentUser()
   const { changeDestinations } = useCardEdits()
-  const confirmDiscard = useConfirmDiscard()
   const showChoiceError = useChoiceErrorToast()
   const form = useForm<DestinationFormValues, unknown, Destination>({
     defaultValues: toDestinationFormValues(findSharedDestination(cards), phone),
@@ -69,9 +68,10 @@ export function DestinationSheet({
   }
   const save = form.handleSubmit(saveDestination, showChoiceError)
 
-  async function requestClose() {
-    if (!hasTypedChanges(dirtyFields) || (await confirmDiscard())) onClose()
-  }
+  const requestClose = useConfirmedDiscard(
+    hasTypedChanges(dirtyFields),
+    onClose,
+  )
 
   return (
     <BottomSheet

@@ -1,4 +1,4 @@
-import { MENU_MAX_PHOTO_COUNT } from "@rules/card-limits"
+import { MAX_MENU_PHOTO_COUNT } from "@rules/card-limits"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
@@ -54,7 +54,7 @@ export function MenuPicker() {
             ))}
             <ListRow
               title={t("menus.upload")}
-              subtitle={t("menus.uploadHint", { limit: MENU_MAX_PHOTO_COUNT })}
+              subtitle={t("menus.uploadHint", { limit: MAX_MENU_PHOTO_COUNT })}
               icon="cloud-upload-outline"
               onPress={() => setEditor({})}
             />

@@ -1,4 +1,4 @@
-import { PAYEE_NAME_MAX_LENGTH } from "@rules/card-limits"
+import { MAX_PAYEE_NAME_LENGTH } from "@rules/card-limits"
 import type { UpiPayee } from "@rules/upi"
 import { useState } from "react"
 import { useFormContext } from "react-hook-form"
@@ -39,7 +39,7 @@ export function UpiFields() {
         name="payeeName"
         label={t("destination.payeeName")}
         autoCapitalize="words"
-        characterLimit={PAYEE_NAME_MAX_LENGTH}
+        characterLimit={MAX_PAYEE_NAME_LENGTH}
       />
       {isScanning && (
         <PaymentQrSheet

@@ -31,7 +31,7 @@ function renderEnquiries(enquiries, { routes, ...options } = {}) {
   })
 }
 
-const reachListEnd = () =>
+const scrollToListEnd = () =>
   act(async () => screen.UNSAFE_getByType(FlashList).props.onEndReached?.())
 
 it("shows an enquiry's name, message, phone, profile and state", async () => {
@@ -105,7 +105,7 @@ it("appends the next page at the end of the list", async () => {
   await renderEnquiries([], { routes: { "GET /enquiries": getPage } })
   await screen.findByText("Rohan Mehta")
 
-  await reachListEnd()
+  await scrollToListEnd()
 
   expect(await screen.findByText("Farah Ansari")).toBeOnTheScreen()
 })

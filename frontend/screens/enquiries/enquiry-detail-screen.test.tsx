@@ -19,7 +19,7 @@ async function renderDetail(overrides = {}) {
   return result
 }
 
-async function pressButton(name) {
+async function pressEnabledButton(name) {
   const button = await screen.findByRole("button", { name, disabled: false })
   await act(async () => fireEvent.press(button))
 }
@@ -29,7 +29,7 @@ const typeReply = (text) =>
 
 async function sendReply(text = "Yes & gladly") {
   typeReply(text)
-  await pressButton("Send reply")
+  await pressEnabledButton("Send reply")
 }
 
 it("marks an unread enquiry as read", async () => {
@@ -46,7 +46,7 @@ it.each([
 ])("opens %s for the customer's number", async (name, expectedUrl) => {
   const { adapters } = await renderDetail()
 
-  await pressButton(name)
+  await pressEnabledButton(name)
 
   expect(adapters.links.openedUrls).toEqual([expectedUrl])
 })
@@ -55,7 +55,7 @@ it("reports that no app can place the call", async () => {
   const { adapters } = await renderDetail()
   adapters.links.canOpenUrls = false
 
-  await pressButton("Call")
+  await pressEnabledButton("Call")
 
   expect(await screen.findByText(/No app on this phone/)).toBeOnTheScreen()
 })
@@ -63,7 +63,7 @@ it("reports that no app can place the call", async () => {
 it("opens the contact form with the customer's details", async () => {
   const { getCurrentRoute } = await renderDetail()
 
-  await pressButton("Save as contact")
+  await pressEnabledButton("Save as contact")
 
   expect(getCurrentRoute()).toMatchObject({
     name: "ContactForm",
@@ -74,7 +74,7 @@ it("opens the contact form with the customer's details", async () => {
 it("reopens a closed enquiry", async () => {
   await renderDetail({ state: "closed" })
 
-  await pressButton("Reopen")
+  await pressEnabledButton("Reopen")
 
   expect(await screen.findByText("New")).toBeOnTheScreen()
 })
@@ -84,7 +84,7 @@ describe("replying", () => {
     await renderDetail()
 
     await sendReply()
-    await pressButton("Not now")
+    await pressEnabledButton("Not now")
 
     expect(await screen.findByText("Replied")).toBeOnTheScreen()
     expect(screen.getByText("Yes & gladly")).toBeOnTheScreen()
@@ -100,7 +100,7 @@ describe("replying", () => {
     const { adapters } = await renderDetail()
 
     await sendReply()
-    await pressButton(name)
+    await pressEnabledButton(name)
 
     expect(adapters.links.openedUrls).toEqual([expectedUrl])
   })
@@ -139,7 +139,7 @@ describe("replying", () => {
     await sendReply()
     await screen.findByText(/^Offline/)
 
-    await pressButton("Send reply")
+    await pressEnabledButton("Send reply")
     await screen.findByRole("button", { name: "Not now" })
 
     const keys = api
@@ -152,7 +152,7 @@ describe("replying", () => {
     await renderDetail()
     typeReply("Yes")
 
-    await pressButton("Back")
+    await pressEnabledButton("Back")
 
     expect(
       await screen.findByRole("button", { name: "Discard" }),

@@ -18,7 +18,7 @@ type TapSummaryProps = {
 export function TapSummary({ totals, previousTotal, today }: TapSummaryProps) {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const { formatChartLabels, formatShortDate } = useFormatters()
+  const { formatChartLabels, formatDayAndMonth } = useFormatters()
   const lastDay = totals.byDay.at(-1) ?? { date: today, total: 0 }
   const percentChange = getPercentChange(totals.total, previousTotal)
   // Figures cached on an earlier day must not pass as today's.
@@ -35,7 +35,7 @@ export function TapSummary({ totals, previousTotal, today }: TapSummaryProps) {
           <Text color="on-inverse-muted">
             {isCurrent
               ? t("home.tapsToday")
-              : t("home.tapsOnDate", { date: formatShortDate(lastDay.date) })}
+              : t("home.tapsOnDate", { date: formatDayAndMonth(lastDay.date) })}
           </Text>
           <Text
             variant="hero"

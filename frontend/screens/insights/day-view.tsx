@@ -11,7 +11,7 @@ type DayViewProps = { totals: TapTotals }
 
 export function DayView({ totals: { total, nfcTotal, byDay } }: DayViewProps) {
   const { t } = useTranslation()
-  const { formatChartLabels, formatWeekdayDate } = useFormatters()
+  const { formatChartLabels, formatDateWithWeekday } = useFormatters()
   const dailyAverage = Math.round((10 * total) / byDay.length) / 10
 
   return (
@@ -41,7 +41,7 @@ export function DayView({ totals: { total, nfcTotal, byDay } }: DayViewProps) {
           labelWidth={100}
           rows={byDay
             .map((day) => ({
-              label: formatWeekdayDate(day.date),
+              label: formatDateWithWeekday(day.date),
               count: day.total,
             }))
             .reverse()}

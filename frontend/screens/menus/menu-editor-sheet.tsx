@@ -1,10 +1,10 @@
-import { MENU_MAX_PHOTO_COUNT, MENU_NAME_MAX_LENGTH } from "@rules/card-limits"
+import { MAX_MENU_PHOTO_COUNT, MAX_MENU_NAME_LENGTH } from "@rules/card-limits"
 import { normalizeText } from "@rules/text"
 import { useForm } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 import { BottomSheet } from "@/components/bottom-sheet"
 import { Button } from "@/components/button"
-import { useConfirmDiscard } from "@/components/discard-guard"
+import { useConfirmedDiscard } from "@/components/discard-guard"
 import { FieldError } from "@/components/field-error"
 import { FormField } from "@/components/form-field"
 import { PdfUploadField } from "@/components/pdf-upload-field"
@@ -21,7 +21,7 @@ const MENU_FORMATS = ["photos", "pdf"] as const
 
 function normalizeMenuName(input: string) {
   return normalizeText(input, {
-    maxLength: MENU_NAME_MAX_LENGTH,
+    maxLength: MAX_MENU_NAME_LENGTH,
     isRequired: true,
   })
 }
@@ -40,7 +40,6 @@ export function MenuEditorSheet({
 }: MenuEditorSheetProps) {
   const { t } = useTranslation()
   const menuSave = useMenuSave(menu)
-  const confirmDiscard = useConfirmDiscard()
   const toast = useToast()
   const { format, setFormat, uploads, isChanged } = useMenuFiles(menu)
   const { control, handleSubmit, formState } = useForm({
@@ -68,9 +67,7 @@ export function MenuEditorSheet({
     )
   })
 
-  async function requestClose() {
-    if (!(isDirty || isChanged) || (await confirmDiscard())) onClose()
-  }
+  const requestClose = useConfirmedDiscard(isDirty || isChanged, onClose)
 
   const errorMessage =
     (isSubmitted && getFilesError()) ||
@@ -103,14 +100,14 @@ export function MenuEditorSheet({
       {format === "pdf" ? (
         <PdfUploadField uploads={uploads} label={t("menus.pdfLabel")} />
       ) : (
-        <PhotoUploadGrid uploads={uploads} maxCount={MENU_MAX_PHOTO_COUNT} />
+        <PhotoUploadGrid uploads={uploads} maxCount={MAX_MENU_PHOTO_COUNT} />
       )}
       <FormField
         control={control}
         name="name"
         rule={normalizeMenuName}
         label={t("menus.nameLabel")}
-        characterLimit={MENU_NAME_MAX_LENGTH}
+        characterLimit={MAX_MENU_NAME_LENGTH}
       />
       {menu && <MenuUsage menu={menu} onDeleted={onClose} />}
     </BottomSheet>

@@ -11,7 +11,7 @@ import { Text } from "@/components/text"
 import type { Profile } from "@/services/api/profiles"
 
 import { ProfileMenu } from "./profile-menu"
-import { ProfileAvatar, ProfileCover } from "./profile-pictures"
+import { ProfileAvatar, ProfileCover } from "./profile-images"
 import { ProfileStatusBadge, SuspensionNotice } from "./profile-status"
 import { useProfileCards } from "./use-profile-cards"
 

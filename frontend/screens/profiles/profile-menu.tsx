@@ -22,7 +22,7 @@ import { useProfilePublishing } from "./use-profile-publishing"
 
 type CardListProps = { cards: Card[]; onSelect?: (card: Card) => void }
 
-function CardList({ cards, onSelect }: CardListProps) {
+function LinkedCardList({ cards, onSelect }: CardListProps) {
   const { t } = useTranslation()
   return (
     <View className="rounded-control bg-background">
@@ -71,7 +71,7 @@ export function ProfileMenu({ profile, variant, onDeleted }: ProfileMenuProps) {
       message: isInUse
         ? t("profiles.unpublish.messageWithCards", { count: cards.length })
         : t("profiles.unpublish.message"),
-      content: isInUse && <CardList cards={cards} />,
+      content: isInUse && <LinkedCardList cards={cards} />,
       confirmLabel: t("profiles.unpublish.action"),
       isDestructive: true,
     })
@@ -140,7 +140,7 @@ export function ProfileMenu({ profile, variant, onDeleted }: ProfileMenuProps) {
         title={t("profiles.delete.blockedTitle")}
         message={t("profiles.delete.blockedMessage", { count: cards.length })}
       >
-        <CardList
+        <LinkedCardList
           cards={cards}
           onSelect={(card) => {
             closeOverlay()

@@ -24,7 +24,7 @@ import { useFileSharing } from "@/services/api/file-sharing"
 import type { Profile } from "@/services/api/profiles"
 
 import { getLinkIcon, LONG_HEADING_LENGTH } from "./profile-display"
-import { ProfileAvatar, ProfileCover } from "./profile-pictures"
+import { ProfileAvatar, ProfileCover } from "./profile-images"
 
 type SectionProps = { profile: Profile }
 

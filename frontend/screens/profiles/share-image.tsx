@@ -9,13 +9,13 @@ import { Text } from "@/components/text"
 import type { Profile } from "@/services/api/profiles"
 
 import { LONG_HEADING_LENGTH, removeUrlScheme } from "./profile-display"
-import { ProfileAvatar, ProfileCover } from "./profile-pictures"
+import { ProfileAvatar, ProfileCover } from "./profile-images"
 
 /** In pixels. Instagram and WhatsApp show 4:5 without cropping. */
 export const SHARE_IMAGE_SIZE = { width: 1080, height: 1350 }
 
 // Lengths below are in hundredths of the width, so that every phone produces
-// the same picture.
+// the same image.
 const HEIGHT_IN_UNITS = 125
 
 type ShareImageProps = { profile: Profile; width: number; ref: Ref<View> }

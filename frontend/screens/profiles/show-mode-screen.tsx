@@ -14,7 +14,7 @@ import type { Profile } from "@/services/api/profiles"
 
 import { LONG_HEADING_LENGTH, removeUrlScheme } from "./profile-display"
 import { ShareableProfileLoader } from "./profile-loader"
-import { ProfileAvatar } from "./profile-pictures"
+import { ProfileAvatar } from "./profile-images"
 import { useBrightDisplay } from "./use-bright-display"
 
 // The screen is white in both colour schemes, which scanners read best.

@@ -10,7 +10,7 @@ import type { ScreenProps } from "@/navigation/route-params"
 import { useLanguage } from "@/providers/language-provider"
 import { AppLockRow } from "@/screens/app-lock/app-lock-row"
 import { ExportRow } from "./export-row"
-import { NotificationSettings } from "./notification-settings"
+import { NotificationToggles } from "./notification-toggles"
 
 export function SettingsScreen({ navigation }: ScreenProps<"Settings">) {
   const { t } = useTranslation()
@@ -30,7 +30,7 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">) {
         />
         <AppLockRow />
       </ListGroup>
-      <NotificationSettings />
+      <NotificationToggles />
       <ListGroup title={t("settings.yourData")}>
         <ExportRow />
         <ListRow

@@ -15,7 +15,7 @@ import { useSendVerificationCode, useVerifyPhone } from "@/services/api/sign-in"
 import { CodeInput } from "./code-input"
 import type { SignInScreenProps } from "./sign-in-routes"
 import { StepIntroduction } from "./step-introduction"
-import { useCountdown } from "./use-countdown"
+import { useResendCountdown } from "./use-resend-countdown"
 
 function isWrongCodeError(error: unknown): boolean {
   return error instanceof ApiError && error.code === "wrong_code"
@@ -30,7 +30,7 @@ export function VerificationCodeScreen({
   const verifyPhone = useVerifyPhone()
   const sendCode = useSendVerificationCode()
   const [code, setCode] = useState("")
-  const { remainingSeconds, restartCountdown } = useCountdown(
+  const { remainingSeconds, restartCountdown } = useResendCountdown(
     params.resendAfterSeconds,
   )
   const error = verifyPhone.error ?? sendCode.error

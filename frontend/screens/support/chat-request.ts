@@ -1,6 +1,6 @@
 import {
   SUPPORT_SUBJECT_CONSTRAINTS,
-  SUPPORT_TRANSCRIPT_MAX_LENGTH,
+  MAX_SUPPORT_TRANSCRIPT_LENGTH,
 } from "@rules/support-limits"
 import type { TFunction } from "i18next"
 import type { ArticleId, ChatMessage } from "@/services/api/assistant"
@@ -41,6 +41,6 @@ export function buildChatRequest(
       .replace(/\s+/g, " ")
       .slice(0, SUPPORT_SUBJECT_CONSTRAINTS.maxLength),
     message: t("support.form.defaultMessage"),
-    transcript: transcript.slice(-SUPPORT_TRANSCRIPT_MAX_LENGTH),
+    transcript: transcript.slice(-MAX_SUPPORT_TRANSCRIPT_LENGTH),
   }
 }

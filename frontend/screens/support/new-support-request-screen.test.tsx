@@ -1,5 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native"
 import { createErrorResponse } from "@/test/fake-api"
+import { pressButton } from "@/test/interactions"
 import { renderScreen } from "@/test/render"
 import { buildSupportRequest } from "@/test/support"
 import { NewSupportRequestScreen } from "./new-support-request-screen"
@@ -13,10 +14,6 @@ async function renderFilledForm(routes = {}) {
   fireEvent.changeText(screen.getByLabelText("Subject"), "Card is slow")
   fireEvent.changeText(screen.getByLabelText("Message"), "It needs three taps.")
   return result
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole("button", { name }))
 }
 
 async function addScreenshot() {

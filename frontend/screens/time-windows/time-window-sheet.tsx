@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next"
 import { BottomSheet } from "@/components/bottom-sheet"
 import { Button } from "@/components/button"
 import { useConfirm } from "@/components/confirm"
-import { useConfirmDiscard } from "@/components/discard-guard"
+import { useConfirmedDiscard } from "@/components/discard-guard"
 import { Text } from "@/components/text"
 import { useCurrentUser } from "@/services/api/account"
 import type { Card } from "@/services/api/cards"
@@ -36,7 +36,6 @@ export function TimeWindowSheet({
   const { phone, publicBaseUrl } = useCurrentUser()
   const { changeDestinations } = useCardEdits()
   const confirm = useConfirm()
-  const confirmDiscard = useConfirmDiscard()
   const showChoiceError = useChoiceErrorToast()
   const timeWindow = card.timeWindows[index]
   const otherWindows = card.timeWindows.filter((other) => other !== timeWindow)
@@ -67,9 +66,10 @@ export function TimeWindowSheet({
     if (isConfirmed) await saveWindows(otherWindows, t("timeWindows.removed"))
   }
 
-  async function requestClose() {
-    if (!hasTypedChanges(dirtyFields) || (await confirmDiscard())) onClose()
-  }
+  const requestClose = useConfirmedDiscard(
+    hasTypedChanges(dirtyFields),
+    onClose,
+  )
 
   return (
     <BottomSheet

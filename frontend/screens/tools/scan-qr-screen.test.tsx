@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native"
 import { buildCard, createCardRoutes } from "@/test/cards"
-import { pressButton, scanQrCode } from "@/test/device-actions"
+import { scanQrCode } from "@/test/device-actions"
+import { pressButton } from "@/test/interactions"
 import { renderScreen } from "@/test/render"
 import { ScanQrScreen } from "./scan-qr-screen"
 

@@ -5,7 +5,7 @@ import { createTextRecord, createUriRecord } from "@/lib/ndef"
 import type { NdefRecord } from "@/services/device/types/nfc"
 
 /** More than any tag holds, so the tag's own capacity is what limits it. */
-const TEXT_MAX_LENGTH = 8192
+const MAX_TEXT_LENGTH = 8192
 
 /** The write form's values. `kind` says which of the others applies. */
 export type TagDraft = {
@@ -17,7 +17,7 @@ export type TagDraft = {
 
 export function normalizeTagText(input: string) {
   return normalizeText(input, {
-    maxLength: TEXT_MAX_LENGTH,
+    maxLength: MAX_TEXT_LENGTH,
     isRequired: true,
     isMultiline: true,
   })

@@ -4,10 +4,10 @@ import { View } from "react-native"
 import { useConfirm } from "@/components/confirm"
 import { decodeRecords } from "@/lib/ndef"
 import {
-  getLockObstacle,
+  getLockError,
   lockTag,
   verifyLock,
-  type LockObstacle,
+  type LockError,
   type LockOutcome,
 } from "@/lib/tag-operations"
 import { useAdapters } from "@/providers/adapters-provider"
@@ -25,7 +25,7 @@ export function useTagLocker(session: NfcSession) {
   const confirmContent = useContentConfirmation()
   const [state, setState] = useState<LockState>({ step: "start" })
 
-  function reportProblem(code: Exclude<LockObstacle | LockOutcome, "locked">) {
+  function reportProblem(code: Exclude<LockError | LockOutcome, "locked">) {
     if (code === "unsupported") return session.reportFailure(code)
     session.reportProblem({
       title: t(`tools.lock.problems.${code}.title`),
@@ -50,8 +50,8 @@ export function useTagLocker(session: NfcSession) {
       (connection) => connection.readTag(),
     )
     if (!tag) return
-    const obstacle = getLockObstacle(tag)
-    if (obstacle) reportProblem(obstacle)
+    const lockError = getLockError(tag)
+    if (lockError) reportProblem(lockError)
     else setState({ step: "review", tag })
   }
 

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native"
 import { createFakeTag } from "@/dev/fakes/fake-nfc"
-import { presentTag, pressButton } from "@/test/device-actions"
+import { presentTag } from "@/test/device-actions"
+import { pressButton } from "@/test/interactions"
 import { CARD_RECORD, MENU_RECORD, renderTool } from "@/test/nfc-screens"
 import { LockTagScreen } from "./lock-tag-screen"
 import { WriteTagScreen } from "./write-tag-screen"

@@ -6,7 +6,7 @@ import { buildUser } from "@/test/session"
 
 import { useSessionUser, useSignOut, useUpdatePreferences } from "./account"
 
-const pendingResponse = () => new Promise(() => {})
+const createPendingResponse = () => new Promise(() => {})
 
 async function renderAccountHooks(routes) {
   const hooks = {}
@@ -48,7 +48,7 @@ it("reverts only the preference whose request fails", async () => {
 it("keeps a preference that is being saved when the app returns", async () => {
   const { hooks, adapters } = await renderAccountHooks({
     "GET /me": buildUser({ language: "en" }),
-    "PATCH /me": pendingResponse,
+    "PATCH /me": createPendingResponse,
   })
   await act(async () => hooks.updatePreferences.mutate({ language: "ta" }))
 
@@ -62,7 +62,7 @@ it("keeps a preference that is being saved when the app returns", async () => {
 
 it("signs out without waiting for the server", async () => {
   const { hooks } = await renderAccountHooks({
-    "DELETE /auth/session": pendingResponse,
+    "DELETE /auth/session": createPendingResponse,
   })
 
   await act(async () => hooks.signOut.mutate())

@@ -4,17 +4,16 @@ import { useAdapters } from "@/providers/adapters-provider"
 /** Repeats the key for the same body, so a retry is stored only once. */
 export function useIdempotencyKey() {
   const { randomIds } = useAdapters()
-  const lastAttempt = useRef<{ bodyJson: string; key: string }>(null)
+  const keysByBody = useRef(new Map<string, string>())
   return {
     getHeaders(body: object) {
       const bodyJson = JSON.stringify(body)
-      if (lastAttempt.current?.bodyJson !== bodyJson) {
-        lastAttempt.current = { bodyJson, key: randomIds.createUuid() }
-      }
-      return { "Idempotency-Key": lastAttempt.current.key }
+      const key = keysByBody.current.get(bodyJson) ?? randomIds.createUuid()
+      keysByBody.current.set(bodyJson, key)
+      return { "Idempotency-Key": key }
     },
     reset() {
-      lastAttempt.current = null
+      keysByBody.current.clear()
     },
   }
 }

@@ -1,8 +1,7 @@
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query"
-import { useRef } from "react"
-import { useAdapters } from "@/providers/adapters-provider"
 import { unwrapResponse, type Schemas } from "./client"
 import { useApiClient } from "./data-context"
+import { useIdempotencyKey } from "./idempotency-key"
 import { queryKeys } from "./query-keys"
 
 export type Menu = Schemas["Menu"]
@@ -29,24 +28,11 @@ function useMenuCache() {
   }
 }
 
-/** Returns a function that gives equal content the same idempotency key. */
-function useIdempotencyKeys() {
-  const { randomIds } = useAdapters()
-  const keysByContent = useRef(new Map<string, string>())
-
-  return function getIdempotencyKey(content: MenuContent): string {
-    const json = JSON.stringify(content)
-    const key = keysByContent.current.get(json) ?? randomIds.createUuid()
-    keysByContent.current.set(json, key)
-    return key
-  }
-}
-
 /** Replaces the content of `menu`, or creates a menu when it is undefined. */
 export function useMenuSave(menu: Menu | undefined) {
   const apiClient = useApiClient()
   const cache = useMenuCache()
-  const getIdempotencyKey = useIdempotencyKeys()
+  const idempotencyKey = useIdempotencyKey()
   return useMutation({
     mutationFn: (content: MenuContent) =>
       menu
@@ -59,7 +45,7 @@ export function useMenuSave(menu: Menu | undefined) {
         : unwrapResponse(
             apiClient.POST("/menus", {
               body: content,
-              headers: { "Idempotency-Key": getIdempotencyKey(content) },
+              headers: idempotencyKey.getHeaders(content),
             }),
           ),
     onSuccess: (savedMenu) =>

@@ -4,7 +4,7 @@ import type { BackgroundTaskAdapter } from "./types/notifications"
 
 const TASK_NAME = "periodic-task"
 /** The shortest that Android allows. The library's default is 12 hours. */
-const MINIMUM_INTERVAL_MINUTES = 15
+const MIN_INTERVAL_MINUTES = 15
 
 export function createBackgroundTaskAdapter(): BackgroundTaskAdapter {
   return {
@@ -18,7 +18,7 @@ export function createBackgroundTaskAdapter(): BackgroundTaskAdapter {
     },
     register: () =>
       BackgroundTask.registerTaskAsync(TASK_NAME, {
-        minimumInterval: MINIMUM_INTERVAL_MINUTES,
+        minimumInterval: MIN_INTERVAL_MINUTES,
       }),
     unregister: () => BackgroundTask.unregisterTaskAsync(TASK_NAME),
   }

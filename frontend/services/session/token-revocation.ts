@@ -3,14 +3,14 @@ import { createApiClient } from "@/services/api/client"
 import { ApiError } from "@/services/api/errors"
 import type { KeyValueStorage } from "@/services/device/types/storage"
 
-const TOKEN_KEY = "token-to-revoke"
+const QUEUED_TOKEN_KEY = "token-to-revoke"
 
 /** Keeps a signed-out `token` until `revokeQueuedToken` reaches the server. */
 export function queueTokenRevocation(
   secureStorage: KeyValueStorage,
   token: string,
 ): Promise<void> {
-  return secureStorage.setItem(TOKEN_KEY, token)
+  return secureStorage.setItem(QUEUED_TOKEN_KEY, token)
 }
 
 /** Rejects, and keeps the token, unless the server has dropped its session. */
@@ -18,7 +18,7 @@ export async function revokeQueuedToken(
   secureStorage: KeyValueStorage,
   http: HttpTransport,
 ): Promise<void> {
-  const token = await secureStorage.getItem(TOKEN_KEY)
+  const token = await secureStorage.getItem(QUEUED_TOKEN_KEY)
   if (!token) return
 
   const apiClient = createApiClient({ ...http, getToken: () => token })
@@ -27,7 +27,7 @@ export async function revokeQueuedToken(
     if (!isAlreadyInvalid) throw error
   })
   // Another sign-out can replace the token during the request.
-  if ((await secureStorage.getItem(TOKEN_KEY)) === token) {
-    await secureStorage.removeItem(TOKEN_KEY)
+  if ((await secureStorage.getItem(QUEUED_TOKEN_KEY)) === token) {
+    await secureStorage.removeItem(QUEUED_TOKEN_KEY)
   }
 }

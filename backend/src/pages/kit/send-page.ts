@@ -5,12 +5,12 @@ import { LRUCache } from "lru-cache"
 import { getPageLanguage } from "./page-language.ts"
 import type { Page } from "./page.tsx"
 
-const RENDER_CACHE_MAX_BYTES = 16 * 1024 * 1024
+const MAX_RENDER_CACHE_BYTES = 16 * 1024 * 1024
 
 // A key holds the whole input of a render, so an entry is never stale and
 // several server processes need no invalidation.
 const renderCache = new LRUCache<string, Buffer>({
-  maxSize: RENDER_CACHE_MAX_BYTES,
+  maxSize: MAX_RENDER_CACHE_BYTES,
   sizeCalculation: (body, key) => body.byteLength + key.length * 2,
 })
 

@@ -1,11 +1,11 @@
 import { PROFILE_LINK_RULES } from "@rules/profile-fields"
-import { PROFILE_MAX_LENGTHS } from "@rules/profile-limits"
+import { MAX_PROFILE_LENGTHS } from "@rules/profile-limits"
 import { useForm } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 
 import { BottomSheet } from "@/components/bottom-sheet"
 import { Button } from "@/components/button"
-import { useConfirmDiscard } from "@/components/discard-guard"
+import { useConfirmedDiscard } from "@/components/discard-guard"
 import { FormField } from "@/components/form-field"
 import { unwrapRuleResult } from "@/lib/forms"
 import { getNextKeyProps } from "@/lib/next-key-props"
@@ -20,7 +20,6 @@ type LinkSheetProps = {
 
 export function LinkSheet({ link, onSave, onClose }: LinkSheetProps) {
   const { t } = useTranslation()
-  const confirmDiscard = useConfirmDiscard()
   const {
     control,
     formState: { isDirty },
@@ -36,14 +35,12 @@ export function LinkSheet({ link, onSave, onClose }: LinkSheetProps) {
     onClose()
   })
 
-  async function handleClose() {
-    if (!isDirty || (await confirmDiscard())) onClose()
-  }
+  const requestClose = useConfirmedDiscard(isDirty, onClose)
 
   return (
     <BottomSheet
       isVisible
-      onClose={handleClose}
+      onClose={requestClose}
       title={t(link ? "profiles.links.editTitle" : "profiles.links.add")}
       footer={<Button label={t("common.done")} onPress={submitLink} />}
     >
@@ -53,7 +50,7 @@ export function LinkSheet({ link, onSave, onClose }: LinkSheetProps) {
         label={t("profiles.links.label")}
         placeholder={t("profiles.links.labelPlaceholder")}
         rule={PROFILE_LINK_RULES.label}
-        characterLimit={PROFILE_MAX_LENGTHS.linkLabel}
+        characterLimit={MAX_PROFILE_LENGTHS.linkLabel}
         autoFocus={!link}
         {...getNextKeyProps(() => setFocus("url"))}
       />

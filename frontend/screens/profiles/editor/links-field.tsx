@@ -1,4 +1,4 @@
-import { PROFILE_MAX_LINK_COUNT } from "@rules/profile-limits"
+import { MAX_PROFILE_LINK_COUNT } from "@rules/profile-limits"
 import { useState } from "react"
 import { useFieldArray, type Control } from "react-hook-form"
 import { useTranslation } from "react-i18next"
@@ -32,7 +32,7 @@ export function LinksField({
   const [selection, setSelection] = useState<Selection | null>(null)
   const selectedLink = selection ? links[selection.index] : undefined
   const clearSelection = () => setSelection(null)
-  const isFull = links.length >= PROFILE_MAX_LINK_COUNT
+  const isFull = links.length >= MAX_PROFILE_LINK_COUNT
 
   function listActions(index: number): MenuAction[] {
     const actions: (MenuAction | false)[] = [

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native"
-import { PROFILE_MAX_PHOTO_COUNT } from "@rules/profile-limits"
+import { MAX_PROFILE_PHOTO_COUNT } from "@rules/profile-limits"
 import { useRef, useState } from "react"
 import { useForm } from "react-hook-form"
 import { useTranslation } from "react-i18next"
@@ -127,7 +127,7 @@ function ProfileEditor({ profile }: { profile?: Profile }) {
       >
         <PhotoUploadGrid
           uploads={photos}
-          maxCount={PROFILE_MAX_PHOTO_COUNT}
+          maxCount={MAX_PROFILE_PHOTO_COUNT}
           captions={[
             t("profiles.editor.profilePhoto"),
             t("profiles.editor.cover"),

@@ -1,6 +1,6 @@
 import { formatPhoneNumber } from "@rules/phone-number"
 import { PROFILE_RULES } from "@rules/profile-fields"
-import { PROFILE_MAX_LENGTHS } from "@rules/profile-limits"
+import { MAX_PROFILE_LENGTHS } from "@rules/profile-limits"
 import {
   useWatch,
   type Control,
@@ -20,7 +20,7 @@ import type { ProfileFormValues } from "./profile-form"
 
 type FieldName = keyof typeof PROFILE_RULES
 
-const CHARACTER_LIMITS: Partial<Record<FieldName, number>> = PROFILE_MAX_LENGTHS
+const CHARACTER_LIMITS: Partial<Record<FieldName, number>> = MAX_PROFILE_LENGTHS
 
 function useFieldProps(control: Control<ProfileFormValues>) {
   const { t } = useTranslation()

@@ -1,6 +1,6 @@
 import { getProfilePath } from "@rules/profile-display"
 import { normalizeSlug } from "@rules/profile-fields"
-import { PROFILE_MAX_LENGTHS } from "@rules/profile-limits"
+import { MAX_PROFILE_LENGTHS } from "@rules/profile-limits"
 import type { RuleResult } from "@rules/rule-result"
 import { useEffect, useState } from "react"
 import { useWatch, type Control, type UseFormSetValue } from "react-hook-form"
@@ -39,7 +39,7 @@ export function SlugField({ control, setValue, profile }: SlugFieldProps) {
   const changedSlug = slug === profile?.slug ? "" : slug
   const heading = (businessName.trim() || name.trim()).slice(
     0,
-    PROFILE_MAX_LENGTHS.name,
+    MAX_PROFILE_LENGTHS.name,
   )
   const lookupText = isAutomatic ? heading : changedSlug
   const debouncedText = useDebouncedValue(lookupText, LOOKUP_DELAY_MS)

@@ -19,7 +19,7 @@ const ICONS: Record<NotificationPreferenceKey, IconName> = {
   supportReplies: "help-buoy-outline",
 }
 
-export function NotificationSettings() {
+export function NotificationToggles() {
   const { t } = useTranslation()
   const toast = useToast()
   const { notifPrefs } = useCurrentUser()

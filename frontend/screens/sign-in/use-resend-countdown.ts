@@ -3,7 +3,7 @@ import { useEffect, useState } from "react"
 const TICK_INTERVAL_MS = 250
 
 /** Follows the clock, since timers stop while the owner reads the SMS. */
-export function useCountdown(initialSeconds: number) {
+export function useResendCountdown(initialSeconds: number) {
   const [endsAtMs, setEndsAtMs] = useState(
     () => Date.now() + initialSeconds * 1000,
   )

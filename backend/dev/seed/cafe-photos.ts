@@ -62,7 +62,7 @@ function renderPng(shapes: string, width: number, height: number) {
 }
 
 /** The café's logo, its cover and three dishes. */
-export function drawCafePictures(): Promise<Buffer[]> {
+export function drawCafePhotos(): Promise<Buffer[]> {
   return Promise.all([
     renderPng(LOGO, 800, 800),
     renderPng(COUNTER, 1400, 600),
