@@ -11,7 +11,7 @@ import { useFormatters } from "@/lib/use-formatters"
 import { useCurrentUser } from "@/services/api/account"
 import { useCards } from "@/services/api/cards"
 import { useUnreadNotificationCount } from "@/services/api/notifications"
-import { Dashboard } from "./dashboard"
+import { HomeSummary } from "./home-summary"
 import { HomeSkeleton } from "./home-skeleton"
 import { StatusTiles } from "./status-tiles"
 
@@ -34,7 +34,7 @@ export function HomeScreen() {
       <QueryState query={cardsQuery} skeleton={<HomeSkeleton />}>
         {(cards) =>
           cards.length > 0 ? (
-            <Dashboard cards={cards} now={now} />
+            <HomeSummary cards={cards} now={now} />
           ) : (
             <>
               <EmptyState

@@ -10,7 +10,7 @@ import type { ScreenProps } from "@/navigation/route-params"
 import { useMembership } from "@/services/api/membership"
 import { useOrders, type Order } from "@/services/api/orders"
 import { MembershipCard } from "./membership-card"
-import { OrderCard } from "./order-card"
+import { OrderDetails } from "./order-details"
 
 function OrdersSkeleton() {
   return (
@@ -28,7 +28,7 @@ function OrderSection({ title, orders }: { title: string; orders: Order[] }) {
     <>
       <SectionHeader title={title} />
       {orders.map((order) => (
-        <OrderCard key={order.id} order={order} />
+        <OrderDetails key={order.id} order={order} />
       ))}
     </>
   )

@@ -12,12 +12,12 @@ import { StatusTiles } from "./status-tiles"
 import { TapSummary } from "./tap-summary"
 import { TopCard } from "./top-card"
 
-type DashboardProps = {
+type HomeSummaryProps = {
   cards: Card[]
   now: Date
 }
 
-export function Dashboard({ cards, now }: DashboardProps) {
+export function HomeSummary({ cards, now }: HomeSummaryProps) {
   const { t } = useTranslation()
   const { data: insights, error, refetch } = useInsights(7)
   const totals = insights && sumTaps(insights)

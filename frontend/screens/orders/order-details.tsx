@@ -43,7 +43,7 @@ function OrderItem({ sku, qty }: Order["items"][number]) {
   )
 }
 
-export function OrderCard({ order }: { order: Order }) {
+export function OrderDetails({ order }: { order: Order }) {
   const { t } = useTranslation()
   const { formatDate } = useFormatters()
   const navigation = useNavigation()
