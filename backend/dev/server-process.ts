@@ -6,13 +6,13 @@ import { fileURLToPath } from "node:url"
 
 export const PROCESS_SESSION_SECRET = "session-secret-of-a-temporary-server"
 
-const BACKEND_DIRECTORY = fileURLToPath(new URL("..", import.meta.url))
+export const BACKEND_DIRECTORY = fileURLToPath(new URL("..", import.meta.url))
 // A reserved name that never resolves, for gateways that are not called.
 const UNUSED_URL = "https://unused.invalid"
 
 export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>
 
-export async function findFreePort(): Promise<number> {
+async function findFreePort(): Promise<number> {
   const server = createServer().listen(0, "127.0.0.1")
   await once(server, "listening")
   const { port } = server.address() as AddressInfo
@@ -29,7 +29,7 @@ export async function startServerProcess(
   environment: Record<string, string> = {},
 ) {
   const port = await findFreePort()
-  const url = `http://127.0.0.1:${port}`
+  const url = `http://localhost:${port}`
   const child = spawn(process.execPath, nodeArguments, {
     cwd: BACKEND_DIRECTORY,
     stdio: ["ignore", "pipe", "inherit"],

@@ -8,9 +8,10 @@ import {
   createTemporaryDatabaseUrl,
   dropDatabase,
 } from "../../backend/dev/databases.ts"
+import { BACKEND_DIRECTORY } from "../../backend/dev/server-process.ts"
 import { createPool } from "../../backend/src/lib/database.ts"
 import { createLogger } from "../../backend/src/lib/logger.ts"
-import { BACKEND_DIRECTORY, startBackend } from "./backend-process.ts"
+import { startBackend } from "./backend-process.ts"
 
 /** A backend process on its own copy of the seed data. */
 export async function startSeededBackend() {
@@ -27,14 +28,10 @@ export async function startSeededBackend() {
   }
 
   await resetData()
-  const { url, port, environment, stop } = await startBackend(
-    databaseUrl,
-    mediaDirectory,
-  )
+  const { url, stop } = await startBackend(databaseUrl, mediaDirectory)
 
   return {
     url,
-    port,
     pool,
     resetData,
     /** Runs the operator CLI and returns its standard output. */
@@ -42,7 +39,14 @@ export async function startSeededBackend() {
       const { stdout } = await promisify(execFile)(
         process.execPath,
         ["--import", "tsx", "src/cli/index.ts", ...commandArguments],
-        { cwd: BACKEND_DIRECTORY, env: environment },
+        {
+          cwd: BACKEND_DIRECTORY,
+          env: {
+            ...process.env,
+            DATABASE_URL: databaseUrl,
+            PUBLIC_BASE_URL: url,
+          },
+        },
       )
       return stdout
     },
